@@ -1,3 +1,4 @@
+import { HINT_LEVELS } from '../config/hintLevels.js';
 import { normalizeCharacters } from '../utils/normalizeCharacters.js';
 import { normalizeMarkdown } from '../utils/normalizeMarkdown.js';
 import { tokenizeJava } from '../utils/tokenizeJava.js';
@@ -17,14 +18,27 @@ function matchesAtIndex(textTokens, answerTokens, startIndex) {
   return true;
 }
 
-/**
- * Returns whether `text` contains the Java token sequence of `answer`, regardless of whitespace,
- * letter case, Unicode operators and quotes, HTML entities, and Markdown marks and escapes.
- */
-export function containsAnswer(text, answer) {
-  const textTokens = getNormalizedTokens(text);
-  const answerTokens = getNormalizedTokens(answer);
+function containsSequence(textTokens, answerTokens) {
   return textTokens.some(
     (token, index) => token === answerTokens[0] && matchesAtIndex(textTokens, answerTokens, index),
   );
+}
+
+/**
+ * Returns whether `text` contains the Java token sequence of any of `answers`, regardless of
+ * whitespace, letter case, Unicode operators and quotes, HTML entities, and Markdown syntax.
+ */
+export function containsAnyAnswer(text, answers) {
+  const textTokens = getNormalizedTokens(text);
+  return answers.some((answer) => containsSequence(textTokens, getNormalizedTokens(answer)));
+}
+
+/** Returns whether `text` contains `answer`, by the rules of `containsAnyAnswer`. */
+export function containsAnswer(text, answer) {
+  return containsAnyAnswer(text, [answer]);
+}
+
+/** Returns the answers of `problem` that a reply at `hintLevel` must not contain. */
+export function getHiddenAnswers(problem, hintLevel) {
+  return hintLevel < HINT_LEVELS.GUIDED_CODE ? problem.blanks.map(({ answer }) => answer) : [];
 }

@@ -1,0 +1,1 @@
+export const HINT_LEVELS = { NONE: 0, NUDGE: 1, HINT: 2, PSEUDOCODE: 3, GUIDED_CODE: 4 };

@@ -1,0 +1,39 @@
+import { MAX_BODY_BYTES } from '../config/limits.js';
+import { ProxyError } from '../utils/ProxyError.js';
+
+function convertToProxyError(error) {
+  if (error instanceof ProxyError) return error;
+  if (error.type === 'entity.too.large') {
+    return new ProxyError('payload_too_large', `Request body exceeds ${MAX_BODY_BYTES} bytes`);
+  }
+  // express.json() sets `expose` on the errors that the client caused.
+  if (error.expose) return new ProxyError('invalid_request', 'Request body is not valid JSON');
+  return new ProxyError('internal_error', `Unexpected ${error.name}`);
+}
+
+// The message of an unexpected error may quote the request body, so it is left out.
+function getStackFrames({ stack, message }) {
+  return stack.replace(message, '').match(/(?<=^ +)at .+/gm);
+}
+
+/** Sends `proxyError` as the API's error body, and records it for the request log. */
+export function sendError(response, proxyError) {
+  const { statusCode, code, message } = proxyError;
+  response.locals.error = proxyError;
+  response.status(statusCode).json({ error: { code, message } });
+}
+
+/** Rejects a `request` that matched no route. */
+export function rejectUnknownRoute(request) {
+  throw new ProxyError('not_found', `No route for ${request.method} ${request.path}`);
+}
+
+/** Answers with the API error for `error`, unless the deadline or a disconnect caused it. */
+export function handleError(error, _request, response, next) {
+  if (response.locals.signal?.aborted) return;
+  if (response.headersSent) return next(error);
+
+  const proxyError = convertToProxyError(error);
+  if (proxyError.code === 'internal_error') response.locals.stackFrames = getStackFrames(error);
+  sendError(response, proxyError);
+}
