@@ -21,7 +21,8 @@ const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
 const execFileAsync = promisify(execFile);
 
-function describeFailure(tool, error, timeoutMs) {
+/** Returns the message for the `error` that ended the JDK `tool`, whose limit was `timeoutMs`. */
+export function describeFailure(tool, error, timeoutMs) {
   if (error.code === 'ENOENT') {
     return `"${tool}" is not on PATH. The content build needs a JDK, version 17 or later.`;
   }
@@ -70,6 +71,11 @@ export function compileJavaSources() {
   return classPathPromise;
 }
 
+/** Returns the arguments with which `java` runs `mainClass` of content/java/ with `jvmOptions`. */
+export async function getJavaArguments(mainClass, jvmOptions) {
+  return [...JVM_OPTIONS, ...jvmOptions, '-cp', await compileJavaSources(), mainClass];
+}
+
 /**
  * Runs `mainClass` of content/java/ with `args` and `jvmOptions`, writes `input` to its stdin and
  * returns its stdout. Throws a ContentError if the JDK is missing, the exit code is not 0, or
@@ -79,7 +85,11 @@ export async function runJavaMain(
   mainClass,
   { args = [], jvmOptions = [], input, timeoutMs } = {},
 ) {
-  const classPath = await compileJavaSources();
-  const javaArgs = [...JVM_OPTIONS, ...jvmOptions, '-cp', classPath, mainClass, ...args];
+  const javaArgs = [...(await getJavaArguments(mainClass, jvmOptions)), ...args];
   return runJdkTool('java', javaArgs, { input, timeoutMs });
+}
+
+/** Returns the output of `java --version`. */
+export function getJavaVersion() {
+  return runJdkTool('java', ['--version']);
 }

@@ -1,7 +1,7 @@
 package refill.model;
 
 /** A node of a singly linked list, given to every solution. */
-public class ListNode {
+public class ListNode extends SerialNode {
   public int val;
   public ListNode next;
 

@@ -1,0 +1,30 @@
+import { printReport, runCommand } from './src/commandOutput.js';
+import { ContentError } from './src/ContentError.js';
+import { loadProblems } from './src/problems/loadProblems.js';
+import { verifyProblems } from './src/verifyProblems.js';
+
+/** Verifies the problems with `requestedIds`, or all if it is empty, and throws on any fault. */
+async function verifyContent(requestedIds) {
+  const { problems: allProblems, loadFaults } = await loadProblems();
+  const loadedIds = allProblems.map((problem) => problem.id);
+  const ids = requestedIds.length > 0 ? requestedIds : [...loadedIds, ...loadFaults.keys()];
+
+  const problems = allProblems.filter((problem) => ids.includes(problem.id));
+  const reports = await verifyProblems(problems, { allProblems, onReport: printReport });
+  const programCount = reports.reduce((sum, report) => sum + report.programCount, 0);
+  const passedCount = reports.filter((report) => report.faults.length === 0).length;
+  const summary = `${passedCount} of ${ids.length} problems verified, ${programCount} programs run.`;
+  if (passedCount < ids.length) {
+    const sourceFaults = ids
+      .filter((id) => !loadedIds.includes(id))
+      .map((id) => loadFaults.get(id) ?? `Unknown problem id "${id}"`);
+    throw new ContentError([...sourceFaults, summary].join('\n'));
+  }
+  console.log(summary);
+  return reports;
+}
+
+await runCommand(async () => {
+  const requestedIds = [...new Set(process.argv.slice(2))];
+  await verifyContent(requestedIds);
+});

@@ -1,0 +1,10 @@
+package refill.harness;
+
+/** A test that does not fit the code: an unknown method or parameter, or a value of another type. */
+public final class InvalidTestException extends RuntimeException {
+  private static final long serialVersionUID = 1L;
+
+  InvalidTestException(String format, Object... arguments) {
+    super(format.formatted(arguments));
+  }
+}
