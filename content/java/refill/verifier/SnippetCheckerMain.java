@@ -75,7 +75,8 @@ public final class SnippetCheckerMain {
     for (Diagnostic<?> diagnostic : collector.getDiagnostics()) {
       if (diagnostic.getKind() != Diagnostic.Kind.ERROR) continue;
       String message = diagnostic.getMessage(Locale.ROOT).replaceAll("\\s+", " ");
-      return Map.of("error", "Compile error on line " + diagnostic.getLineNumber() + ": " + message);
+      long lineNumber = diagnostic.getLineNumber();
+      return Map.of("error", "Compile error on line " + lineNumber + ": " + message);
     }
     if (action.equals("run")) return runSnippet(classFiles.createClassLoader(), timeoutMs);
     return Map.of("output", "");
