@@ -19,9 +19,14 @@ export function describeAttempt(blanks) {
   return targetBlank === blanks[0] ? `Start with ${label}.` : `Good so far. Next is ${label}.`;
 }
 
-function formatTargetLine(codeTemplate, targetBlank) {
-  const line = codeTemplate.split('\n').find((text) => text.includes(`{{${targetBlank.id}}}`));
-  return line && formatCodeBlock(line.trim().replace(/\{\{b(\d+)\}\}/g, '/* blank $1 */'));
+/** Returns a code block of the line that holds `targetBlank` and the lines next to it. */
+function formatExcerpt(codeTemplate, targetBlank) {
+  const lines = codeTemplate.split('\n').filter((line) => line.trim());
+  const lineIndex = lines.findIndex((line) => line.includes(`{{${targetBlank.id}}}`));
+  const excerptLines = lines.slice(Math.max(0, lineIndex - 1), lineIndex + 2);
+  const indentWidth = Math.min(...excerptLines.map((line) => line.search(/\S/)));
+  const code = excerptLines.map((line) => line.slice(indentWidth)).join('\n');
+  return formatCodeBlock(code.replace(/\{\{b(\d+)\}\}/g, '/* blank $1 */'));
 }
 
 function buildClosingQuestion(targetBlank) {
@@ -30,7 +35,7 @@ function buildClosingQuestion(targetBlank) {
   const blankNumber = getBlankNumber(targetBlank);
   return getBlankStatus(targetBlank) === 'wrong'
     ? `Run the example by hand with your token in blank ${blankNumber}. Where does it go wrong?`
-    : `Run the example by hand up to this line. What do you need from blank ${blankNumber}?`;
+    : `Run the example by hand up to blank ${blankNumber}. What has to happen there?`;
 }
 
 function buildNudge({ blanks, approach }) {
@@ -41,7 +46,7 @@ function buildConceptHint({ codeTemplate, blanks, approach }, targetBlank) {
   return [
     approach?.concept,
     describeAttempt(blanks),
-    targetBlank && formatTargetLine(codeTemplate, targetBlank),
+    targetBlank && formatExcerpt(codeTemplate, targetBlank),
     buildClosingQuestion(targetBlank),
   ];
 }
