@@ -1,0 +1,96 @@
+statement: >-
+  A cable between two `[x, y]` points costs their horizontal distance plus
+  their vertical distance. What is the least you can spend so that a path joins
+  every pair? There are 1 to 500 distinct points, with coordinates from
+  -1,000,000 to 1,000,000.
+code: |
+  int minCostConnectPoints(
+      int[][] points) {
+    int n = points.length;
+    boolean[] inTree = new boolean[n];
+    int[] cost = new int[n];
+    Arrays.fill(cost, Integer.MAX_VALUE);
+    {{b1}};
+    int total = 0;
+    int treeSize = 0;
+    while ({{b2}}) {
+      int next = -1;
+      for (int i = 0; i < n; i++) {
+        if (inTree[i]) continue;
+        if (next == -1
+            || {{b3}}) {
+          next = i;
+        }
+      }
+      inTree[next] = true;
+      treeSize++;
+      total += cost[next];
+      int[] p = points[next];
+      for (int i = 0; i < n; i++) {
+        if (inTree[i]) continue;
+        int[] q = points[i];
+        int edge = Math.abs(p[0] - q[0])
+            + Math.abs(p[1] - q[1]);
+        cost[i] =
+            {{b4}};
+      }
+    }
+    return total;
+  }
+blanks:
+  - id: b1
+    answer: 'cost[0] = 0'
+    explanation: The first point needs no cable, yet it must go through the loop so that its edges get priced.
+  - id: b2
+    answer: 'treeSize < n'
+    explanation: The loop counts points rather than cables, and the free starting point uses one turn.
+  - id: b3
+    answer: 'cost[i] < cost[next]'
+    explanation: The outside point that is cheapest to attach is always a safe choice.
+  - id: b4
+    answer: 'Math.min(cost[i], edge)'
+    explanation: Joining takes a single cable to the nearest tree point, however far that is from the start.
+distractors:
+  - 'inTree[0] = true'
+  - 'treeSize < n - 1'
+  - 'cost[i] > cost[next]'
+  - 'cost[next] + edge'
+  - 'Math.max(cost[i], edge)'
+approach:
+  question: With some points already wired together, which cable can you buy without regret?
+  concept: >-
+    The cheapest edge between a connected group and the rest belongs to a
+    minimum spanning tree, which is why Prim's greedy growth works. Since every
+    pair of points is an edge here, scanning an array beats maintaining a heap.
+  steps:
+    - Let any one point join for free.
+    - Pick the unconnected point with the lowest attachment price, and pay it.
+    - Lower the prices of outside points that are closer to this new member.
+    - Continue until the tree spans all the points.
+  timeComplexity: O(n²)
+  spaceComplexity: O(n)
+tests:
+  - input: { points: [[0, 0], [4, 1], [1, 2]] }
+    expected: 7
+    example: true
+    trace: true
+  - input: { points: [[3, 8]] }
+    expected: 0
+  - input: { points: [[1, 5], [4, 1]] }
+    expected: 7
+  - input: { points: [[0, 0], [2, 0], [-3, 0]] }
+    expected: 5
+  - input: { points: [[0, 0], [0, 9], [0, 1]] }
+    expected: 9
+  - input: { points: [[0, 0], [2, 2], [0, 2], [2, 0]] }
+    expected: 6
+  - input: { points: [[-4, -1], [-2, -6], [3, 2]] }
+    expected: 17
+  - input: { points: [[0, 0], [9, 9], [1, 0], [9, 8], [5, 5]] }
+    expected: 18
+  - input: { points: [[-1000000, 1000000], [1000000, -1000000]] }
+    expected: 4000000
+trace:
+  indexes:
+    cost: [i, next]
+    inTree: [i, next]
