@@ -1,6 +1,9 @@
 import { printReport, runCommand } from './src/commandOutput.js';
 import { ContentError } from './src/ContentError.js';
+import { buildFlashcards } from './src/flashcards/buildFlashcards.js';
+import { hashSources, writeGeneratedFiles } from './src/generatedFiles.js';
 import { loadProblems } from './src/problems/loadProblems.js';
+import { createProblemRecord } from './src/problems/problemRecord.js';
 import { verifyProblems } from './src/verifyProblems.js';
 
 /** Verifies the problems with `requestedIds`, or all if it is empty, and throws on any fault. */
@@ -24,7 +27,20 @@ async function verifyContent(requestedIds) {
   return reports;
 }
 
-await runCommand(async () => {
-  const requestedIds = [...new Set(process.argv.slice(2))];
-  await verifyContent(requestedIds);
-});
+async function buildContent() {
+  // Hashed first, so that a source edited during the build leaves the output marked as stale.
+  const sourceHash = await hashSources();
+  const reports = await verifyContent([]);
+  const dataByFileName = {
+    'problems.json': reports.map(({ problem }) => createProblemRecord(problem)),
+    'outcomes.json': Object.fromEntries(
+      reports.map(({ problem, outcomes }) => [problem.id, outcomes]),
+    ),
+    'flashcards.json': await buildFlashcards(),
+  };
+  await writeGeneratedFiles({ dataByFileName, sourceHash });
+  console.log(`Wrote ${Object.keys(dataByFileName).join(', ')}.`);
+}
+
+const argumentIds = [...new Set(process.argv.slice(2))];
+await runCommand(() => (argumentIds.length > 0 ? verifyContent(argumentIds) : buildContent()));

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 import { ContentError } from './ContentError.js';
 import { compileJavaSources } from './javaRunner.js';
+import { buildOutcomes, checkOutcomeLeaks } from './outcomes/buildOutcomes.js';
 import { CACHE_DIRECTORY } from './paths.js';
 import { checkRules } from './rules/checkRules.js';
 import { getCacheKey, hashVerifier, readThroughCache } from './verifier/verificationCache.js';
@@ -38,9 +39,14 @@ export async function verifyProblems(problems, { allProblems, onReport }) {
 
   async function verifyProblem(problem) {
     const verification = await getVerification(workerPool, problem, verifierHash);
-    const { programCount, isExhaustive } = verification;
-    const faults = [...checkRules(problem, allProblems), ...verification.faults];
-    const report = { problem, faults, programCount, isExhaustive };
+    const { programCount, isExhaustive, substitutionRuns } = verification;
+    const outcomes = buildOutcomes(problem, substitutionRuns);
+    const faults = [
+      ...checkRules(problem, allProblems),
+      ...verification.faults,
+      ...checkOutcomeLeaks(problem, outcomes),
+    ];
+    const report = { problem, faults, programCount, isExhaustive, outcomes };
     onReport(report);
     return report;
   }

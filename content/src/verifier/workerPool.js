@@ -5,8 +5,15 @@ import { ContentError } from '../ContentError.js';
 import { describeFailure, getJavaArguments } from '../javaRunner.js';
 
 const MAIN_CLASS = 'refill.verifier.VerifierMain';
-// The JVM logs its warnings to stdout by default, where they would corrupt a response.
-const JVM_OPTIONS = ['-Xss16m', '-Xms256m', '-Xlog:disable'];
+const JVM_OPTIONS = [
+  '-Xms256m',
+  // Large enough that StepCounter's call depth limit is reached before the real one.
+  '-Xss16m',
+  // Programs run too briefly to repay the optimizing JIT compiler.
+  '-XX:TieredStopAtLevel=1',
+  // The JVM logs its warnings to stdout, where they would corrupt a response.
+  '-Xlog:disable',
+];
 const REQUEST_TIMEOUT_MS = 300_000;
 
 async function startWorker() {

@@ -20,10 +20,10 @@ import javax.tools.ToolProvider;
 /** Compiles many programs in one javac task, which costs far less than one task for each. */
 final class BatchCompiler {
   // Raw diagnostics hold an error's code and arguments, not its message, which varies by JDK.
-  private static final List<String> OPTIONS =
-      List.of(
-          "--release", "17", "-parameters", "-proc:none", "-g:none", "-nowarn",
-          "-Xmaxerrs", "100000", "-XDrawDiagnostics");
+  private static final String LOG_OPTIONS = " -nowarn -Xmaxerrs 100000 -XDrawDiagnostics";
+  // Parsing needs only the Java 17 grammar, and --release also loads that version's API.
+  private static final String PARSE_OPTIONS = "--source 17" + LOG_OPTIONS;
+  private static final String COMPILE_OPTIONS = "--release 17 -parameters -proc:none" + LOG_OPTIONS;
   private static final Pattern ERROR_LINE =
       Pattern.compile("^(\\w+)\\.java:(\\d+:\\d+: compiler\\.err\\..*)$", Pattern.MULTILINE);
 
@@ -41,7 +41,7 @@ final class BatchCompiler {
     // One error stops code generation for the whole task, so retry without the invalid programs.
     while (!remaining.isEmpty()) {
       StringWriter log = new StringWriter();
-      if (createTask(remaining, classFiles, log).call()) break;
+      if (createTask(remaining, COMPILE_OPTIONS, classFiles, log).call()) break;
       recordDiagnostics(remaining, log.toString());
       List<ProgramFile> valid = filterValid(remaining);
       if (valid.size() == remaining.size()) throw new IllegalStateException("javac failed: " + log);
@@ -52,7 +52,7 @@ final class BatchCompiler {
 
   private void instrumentPrograms(List<ProgramFile> programs) throws IOException {
     StringWriter log = new StringWriter();
-    JavacTask task = createTask(programs, standardFiles, log);
+    JavacTask task = createTask(programs, PARSE_OPTIONS, standardFiles, log);
     Iterator<? extends CompilationUnitTree> units = task.parse().iterator();
     SourcePositions positions = Trees.instance(task).getSourcePositions();
     recordDiagnostics(programs, log.toString());
@@ -63,8 +63,10 @@ final class BatchCompiler {
     }
   }
 
-  private JavacTask createTask(List<ProgramFile> programs, JavaFileManager files, Writer log) {
-    return (JavacTask) compiler.getTask(log, files, null, OPTIONS, null, programs);
+  private JavacTask createTask(
+      List<ProgramFile> programs, String options, JavaFileManager files, Writer log) {
+    List<String> arguments = List.of(options.split(" "));
+    return (JavacTask) compiler.getTask(log, files, null, arguments, null, programs);
   }
 
   private static void recordDiagnostics(List<ProgramFile> programs, String log) {
