@@ -1,0 +1,20 @@
+import { memo, useMemo } from 'react';
+
+import { CodeLine } from './CodeLine';
+import { CodeSurface } from './CodeSurface';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { parseCode } from '../utils/parseCode';
+
+/** Highlighted Java `code`. With `BlankComponent`, `code` is a template and its blanks are drawn. */
+export const CodeBlock = memo(function CodeBlock({ code, BlankComponent }) {
+  const lines = useMemo(() => parseCode(code), [code]);
+  const isNarrow = useIsNarrowScreen();
+
+  return (
+    <CodeSurface>
+      {lines.map((line, index) => (
+        <CodeLine key={index} line={line} isNarrow={isNarrow} BlankComponent={BlankComponent} />
+      ))}
+    </CodeSurface>
+  );
+});

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { createThemedStyles, RADIUS } from '../styles';
+
+/** A bar that animates to `value` out of `max`. `label` names it for screen readers. */
+export function ProgressBar({ label, value, max, style }) {
+  const styles = useStyles();
+  const percentage = useDerivedValue(() => withTiming((value / max) * 100));
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percentage.get()}%` }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      style={[styles.track, style]}
+    >
+      <Animated.View style={[styles.fill, fillStyle]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    height: 8,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
+  fill: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));

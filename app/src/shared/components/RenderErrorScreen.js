@@ -1,0 +1,22 @@
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { ThemeProvider } from '../context/ThemeContext';
+
+/** The router's error boundary. It replaces the root layout, so it provides its own theme. */
+export function RenderErrorScreen({ retry }) {
+  return (
+    <ThemeProvider>
+      <Screen>
+        <EmptyState
+          icon="bug-outline"
+          tone="error"
+          title="Something went wrong"
+          message="Refill couldn’t show this screen. Your saved progress is safe."
+        >
+          <Button label="Try again" icon="refresh" onPress={retry} />
+        </EmptyState>
+      </Screen>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../styles';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** The header of a pushed screen: a back button, `eyebrow` over `title`, and `children` as actions. */
+export function ScreenHeader({ eyebrow, title, children }) {
+  return (
+    <View style={styles.header}>
+      <IconButton label="Back" icon="chevron-back" onPress={() => router.back()} />
+      <View style={styles.text}>
+        <AppText variant="eyebrow" numberOfLines={2}>
+          {eyebrow}
+        </AppText>
+        {title && (
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingLeft: SPACING.xs,
+    paddingRight: GUTTER,
+    paddingVertical: SPACING.xs,
+  },
+  text: { flex: 1, marginRight: SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

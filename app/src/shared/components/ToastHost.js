@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { CONTENT_COLUMN, createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const VISIBILITY_TIME_MS = 5000;
+
+// Clears the tab bar and the chat's input.
+const BOTTOM_OFFSET = 116;
+
+const TOAST_CONFIG = {
+  message: ({ text1, props, isVisible }) => (
+    <ToastMessage message={text1} icon={props.icon} isVisible={isVisible} />
+  ),
+};
+
+/** Displays the messages of `showToast`. The most recently mounted host receives them. */
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  // The library's own avoidKeyboard works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
+      visibilityTime={VISIBILITY_TIME_MS}
+    />
+  );
+}
+
+function ToastMessage({ message, icon, isVisible }) {
+  const styles = useStyles();
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.column}>
+      <View style={styles.toast}>
+        <Icon name={icon} color="onInverseSurface" />
+        <AppText variant="captionStrong" color="onInverseSurface" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+
+export function playTapHaptic() {
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
+export function playSuccessHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}

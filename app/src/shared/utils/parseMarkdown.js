@@ -1,0 +1,46 @@
+import { Lexer } from 'marked';
+
+/**
+ * Parses Markdown `text` into blocks: `{ type: 'paragraph', spans }`, `{ type: 'code', code }` and
+ * `{ type: 'list', items }`. A span is `{ text, kind }`, where `kind` is plain, bold or code. All
+ * other syntax, such as HTML, links and images, stays as it was typed.
+ */
+export function parseMarkdown(text) {
+  return parseBlocks(Lexer.lex(text, { gfm: false }));
+}
+
+function parseBlocks(tokens) {
+  return tokens.filter((token) => token.type !== 'space').map(parseBlock);
+}
+
+function parseBlock(token) {
+  switch (token.type) {
+    case 'code':
+      return { type: 'code', code: token.text };
+    case 'list':
+      return { type: 'list', items: parseListItems(token) };
+    case 'heading':
+      return { type: 'paragraph', spans: parseSpans(token.tokens, 'bold') };
+    case 'paragraph':
+    case 'text':
+      return { type: 'paragraph', spans: parseSpans(token.tokens, 'plain') };
+    default:
+      return { type: 'paragraph', spans: [{ text: token.raw.trim(), kind: 'plain' }] };
+  }
+}
+
+function parseListItems({ items, ordered, start }) {
+  return items.map((item, index) => ({
+    marker: ordered ? `${start + index}.` : '•',
+    blocks: parseBlocks(item.tokens),
+  }));
+}
+
+function parseSpans(tokens, kind) {
+  return tokens.flatMap((token) => {
+    if (token.type === 'strong') return parseSpans(token.tokens, 'bold');
+    if (token.type === 'codespan') return { text: token.text, kind: 'code' };
+    if (token.type === 'escape') return { text: token.text, kind };
+    return { text: token.raw, kind };
+  });
+}
