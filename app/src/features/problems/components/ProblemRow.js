@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { DifficultyTag } from './DifficultyTag';
+import { AppText, Icon, Touchable } from '../../../shared/components';
+import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
+import { DIFFICULTY_LABELS, STATUS_LABELS } from '../utils/labels';
+import { getProblemRoute } from '../utils/routes';
+
+const STATUS_ICONS = {
+  not_started: { name: 'ellipse-outline', color: 'textMuted' },
+  in_progress: { name: 'contrast', color: 'warning' },
+  solved: { name: 'checkmark-circle', color: 'primaryBorder' },
+};
+
+/** One problem in the list. A day's rows join into one card through `isFirst` and `isLast`. */
+export const ProblemRow = memo(function ProblemRow({ problem, status, hasStar, isFirst, isLast }) {
+  const styles = useStyles();
+  const statusLabel = hasStar ? 'Solved first try' : STATUS_LABELS[status];
+
+  return (
+    <View style={[styles.cardSection, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
+      <Touchable
+        aria-label={`${problem.title}, ${DIFFICULTY_LABELS[problem.difficulty]}, ${statusLabel}`}
+        onPress={() => router.navigate(getProblemRoute(problem.id))}
+        style={[styles.row, !isFirst && styles.divider]}
+      >
+        <Icon size={24} {...STATUS_ICONS[status]} />
+        <View style={styles.text}>
+          <AppText variant="label">{problem.title}</AppText>
+          <View style={styles.status}>
+            {hasStar && <Icon name="star" size={14} color="warningBorder" />}
+            <AppText variant="caption">{statusLabel}</AppText>
+          </View>
+        </View>
+        <DifficultyTag difficulty={problem.difficulty} />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  cardSection: {
+    paddingHorizontal: SPACING.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  cardTop: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  cardBottom: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  text: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

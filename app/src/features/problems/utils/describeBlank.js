@@ -1,0 +1,28 @@
+import { getBlankNumber, getBlankToken, getTargetBlankId } from './attempt';
+
+/**
+ * Returns what the screen shows for `blankId` in `attempt`. `appearance` is target, empty, filled
+ * or the mark, and `label` reads "Blank 2 of 4, seen.get(diff), wrong".
+ */
+export function describeBlank(attempt, blankId) {
+  const number = getBlankNumber(attempt.blanks, blankId);
+  const token = getBlankToken(attempt, blankId);
+  const mark = attempt.marks[blankId];
+  const isTarget = getTargetBlankId(attempt) === blankId;
+  const fillState = token === null ? 'empty' : 'filled';
+  const labelParts = [
+    `Blank ${number} of ${attempt.blanks.length}`,
+    token ?? 'empty',
+    mark,
+    isTarget && 'selected',
+  ];
+
+  return {
+    number,
+    token,
+    mark,
+    appearance: isTarget ? 'target' : (mark ?? fillState),
+    isFocused: attempt.focusedBlankId === blankId,
+    label: labelParts.filter(Boolean).join(', '),
+  };
+}

@@ -1,0 +1,88 @@
+import { isReviewDue, scheduleReview } from './reviewSchedule';
+import {
+  createRound,
+  getOpenRound,
+  isFirstTrySolve,
+  isReviewInProgress,
+  markRoundAssisted,
+} from './round';
+import { hasSameTokens } from './tokenPool';
+import { getLocalDate } from '../../../shared/utils/localDate';
+
+/** Returns the progress record of a problem that has never been opened. */
+export function createProgress(problemId) {
+  return {
+    problemId,
+    status: 'not_started',
+    filled: {},
+    attempts: 0,
+    solvedAt: null,
+    poolOrder: [],
+    round: createRound('first'),
+    hasStar: false,
+    review: null,
+  };
+}
+
+/**
+ * Adopts `poolOrder` only if its tokens differ from the stored ones, as on the first visit or after
+ * a content update, and clears the fills that are no longer in the pool.
+ */
+export function reconcilePool(progress, poolOrder) {
+  if (hasSameTokens(progress.poolOrder, poolOrder)) return progress;
+
+  const validFills = Object.entries(progress.filled).filter(([, token]) =>
+    poolOrder.includes(token),
+  );
+  return { ...progress, poolOrder, filled: Object.fromEntries(validFills) };
+}
+
+/** Starts a review that is due on `today`, with empty blanks and `poolOrder`. */
+export function startDueReview(progress, poolOrder, today) {
+  if (!isReviewDue(progress, today) || isReviewInProgress(progress.round)) return progress;
+  return { ...progress, filled: {}, poolOrder, round: createRound('review') };
+}
+
+export function applyFills(progress, filled) {
+  const hasToken = Object.values(filled).some((token) => token !== null);
+  const status = hasToken ? getStartedStatus(progress) : progress.status;
+  return { ...progress, status, filled, round: getOpenRound(progress.round) };
+}
+
+export function applyHintView(progress) {
+  return { ...applyChatOpen(progress), status: getStartedStatus(progress) };
+}
+
+export function applyChatOpen(progress) {
+  return { ...progress, round: markRoundAssisted(progress.round) };
+}
+
+/** Counts one press of Check. */
+export function applyCheck(progress) {
+  const round = getOpenRound(progress.round);
+  return {
+    ...progress,
+    attempts: progress.attempts + 1,
+    round: { ...round, checkCount: round.checkCount + 1 },
+  };
+}
+
+/** Finishes the round at the instant `now`. A practice round leaves the review schedule alone. */
+export function applySolve(progress, now) {
+  const round = { ...progress.round, isFinished: true };
+  if (round.kind === 'practice') return { ...progress, round };
+
+  const isFirstTry = isFirstTrySolve(round);
+  return {
+    ...progress,
+    status: 'solved',
+    solvedAt: progress.solvedAt ?? now.toISOString(),
+    round,
+    hasStar: progress.hasStar || isFirstTry,
+    review: scheduleReview(progress.review, { isFirstTry, today: getLocalDate(now) }),
+  };
+}
+
+function getStartedStatus({ status }) {
+  return status === 'not_started' ? 'in_progress' : status;
+}

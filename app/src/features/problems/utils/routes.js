@@ -1,0 +1,8 @@
+export function getProblemRoute(problemId) {
+  return `/problem/${problemId}`;
+}
+
+/** Returns the route that starts the problem's review if it is due. */
+export function getReviewRoute(problemId) {
+  return `/problem/${problemId}?mode=review`;
+}

@@ -1,0 +1,2 @@
+export { StreakBadge } from './components/StreakBadge';
+export { loadStreak, recordPracticeDay, resetStreak } from './stores/streakStore';

@@ -1,0 +1,27 @@
+import { z } from 'zod/v3';
+
+import { useToday } from '../../../shared/hooks/useToday';
+import { createPersistedStore } from '../../../shared/stores/createPersistedStore';
+import { getLocalDate } from '../../../shared/utils/localDate';
+import { EMPTY_STREAK, extendStreak, getStreakLength } from '../utils/streak';
+
+const useStreakStore = createPersistedStore({
+  key: 'streak',
+  schema: z.object({
+    dayCount: z.number().int().nonnegative(),
+    lastActiveDate: z.string().date().nullable(),
+  }),
+  defaultData: EMPTY_STREAK,
+});
+
+export const { loadData: loadStreak, resetData: resetStreak } = useStreakStore.getState();
+
+/** Counts today as a day of practice. */
+export function recordPracticeDay() {
+  useStreakStore.getState().updateData((streak) => extendStreak(streak, getLocalDate(new Date())));
+}
+
+export function useStreakLength() {
+  const today = useToday();
+  return useStreakStore((state) => getStreakLength(state.data, today));
+}
