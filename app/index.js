@@ -1,0 +1,3 @@
+import { registerApp } from './src/registerApp';
+
+registerApp({ proxyUrl: process.env.EXPO_PUBLIC_PROXY_URL });

@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Logo, Screen, TabHeader, useTabBarClearance } from '../../../shared/components';
+import { GUTTER, SPACING } from '../../../shared/styles';
+import { usePlanSummary } from '../../problems';
+import { StreakBadge } from '../../streak';
+import { PlanCard } from '../components/PlanCard';
+import { ProgressCard } from '../components/ProgressCard';
+import { ReviewCard } from '../components/ReviewCard';
+
+export function HomeScreen() {
+  const planSummary = usePlanSummary();
+  const paddingBottom = useTabBarClearance();
+  const { dueProblems, planDays, currentProblem } = planSummary;
+
+  return (
+    <Screen>
+      <TabHeader leading={<Logo size={38} />} title="Refill">
+        <StreakBadge />
+      </TabHeader>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <ProgressCard planSummary={planSummary} />
+        {dueProblems.length > 0 && <ReviewCard dueProblems={dueProblems} />}
+        <PlanCard planDays={planDays} currentDay={currentProblem?.day} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+});
