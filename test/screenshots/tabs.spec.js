@@ -1,0 +1,51 @@
+import { openApp, tapButton, tapTokens } from '../support/browser/actions.js';
+import { captureScreen } from '../support/browser/captureScreen.js';
+import { test } from '../support/browser/fixtures.js';
+import { getAnswers, PROBLEMS } from '../support/content.js';
+import { createSolvedProgressById } from '../support/storedData.js';
+
+test('Home on a fresh install', { tag: '@tablet' }, async ({ page }) => {
+  await openApp(page);
+  await captureScreen(page, 'home-fresh');
+});
+
+test('Home in progress', async ({ page }) => {
+  await openApp(page, { storedData: { progress: createSolvedProgressById(PROBLEMS.slice(0, 4)) } });
+  await tapButton(page, 'Continue');
+  await tapTokens(page, getAnswers(PROBLEMS[4].id).slice(0, 2));
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'home-in-progress');
+});
+
+test('Home with reviews due', async ({ page }) => {
+  const review = { firstTryCount: 1, dueDate: '2027-01-11' };
+  const progress = {
+    ...createSolvedProgressById(PROBLEMS.slice(0, 23)),
+    ...createSolvedProgressById(PROBLEMS.slice(0, 2), { review }),
+  };
+  const streak = { dayCount: 6, lastActiveDate: '2027-01-11' };
+  await page.clock.setSystemTime('2027-01-11T10:00:00Z');
+  await openApp(page, { storedData: { progress, streak } });
+  await captureScreen(page, 'home-reviews-due');
+});
+
+test('Home with every problem solved', async ({ page }) => {
+  await openApp(page, { storedData: { progress: createSolvedProgressById(PROBLEMS) } });
+  await captureScreen(page, 'home-complete');
+});
+
+test('Problems', { tag: '@tablet' }, async ({ page }) => {
+  const progress = {
+    ...createSolvedProgressById(PROBLEMS.slice(0, 4)),
+    ...createSolvedProgressById(PROBLEMS.slice(1, 2), { hasStar: true }),
+    ...createSolvedProgressById(PROBLEMS.slice(4, 5), { status: 'in_progress' }),
+  };
+  await openApp(page, { route: '/problems', storedData: { progress } });
+  await captureScreen(page, 'problems-all');
+
+  await page.getByRole('radio', { name: 'Hard' }).tap();
+  await captureScreen(page, 'problems-filtered');
+
+  await page.getByRole('radio', { name: 'Solved' }).tap();
+  await captureScreen(page, 'problems-no-match');
+});

@@ -1,0 +1,3 @@
+import { startPreviewServer } from './support/previewServer.js';
+
+await startPreviewServer();

@@ -1,0 +1,31 @@
+import { getAnswers } from '../content.js';
+import { getStorageEntries } from '../storedData.js';
+
+/** Opens the preview at `route`. `storedData` fills the storage keys that are still empty. */
+export async function openApp(page, { route = '/', storedData = {} } = {}) {
+  await page.addInitScript((entries) => {
+    for (const [key, text] of entries) {
+      if (!(key in localStorage)) localStorage.setItem(key, text);
+    }
+  }, getStorageEntries(storedData));
+  await page.goto(route);
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(page, name) {
+  return getButton(page, name).tap();
+}
+
+export async function tapTokens(page, tokens) {
+  const pool = page.getByRole('group', { name: 'Tokens' });
+  for (const token of tokens) await getButton(pool, token).first().tap();
+}
+
+/** Fills the open problem `problemId` with its answers and taps Check. */
+export async function solveProblem(page, problemId) {
+  await tapTokens(page, getAnswers(problemId));
+  await tapButton(page, 'Check');
+}

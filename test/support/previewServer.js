@@ -1,0 +1,21 @@
+import express from 'express';
+import { execSync } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+/** Exports the browser preview in production mode, and resolves to a server for it on loopback. */
+export async function startPreviewServer() {
+  const outputDirectory = `dist/${PREVIEW_PORT}`;
+  execSync(`npm run export -w dev -- --output-dir ${outputDirectory}`, { stdio: 'inherit' });
+
+  const root = resolve('dev', outputDirectory);
+  const server = express()
+    .use(express.static(root))
+    .use((_request, response) => response.sendFile('index.html', { root }))
+    .listen(PREVIEW_PORT, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}

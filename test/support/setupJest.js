@@ -1,0 +1,31 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./mockNetInfo'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('zustand', () => require('./mockZustand'));
+
+// FlashList's own jestSetup fails, and only its measurements need a native view.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+// The router's test library mocks Reanimated, which breaks the carousel.
+require('expo-router/testing-library');
+jest.dontMock('react-native-reanimated');
+require('react-native-reanimated').setUpTests();
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T10:00:00') });
+  jest.clearAllMocks();
+  require('./device').installAppStateMock();
+  require('./mockNetInfo').resetNetInfo();
+  require('./mockZustand').resetStores();
+  await require('@react-native-async-storage/async-storage').clear();
+});
