@@ -1,12 +1,12 @@
 statement: >-
-  Collect every triple of values, taken from three different indices of `nums`, that sums to zero.
-  The same three values must not be reported twice. Order is free, and no value exceeds a million in
-  magnitude.
+  Return all unique triplets of values, taken from three different indices of `nums`, that sum to
+  zero. The triplets, and the values within each, may be in any order. Values may repeat and lie
+  between -10^6 and 10^6.
 code: |
   List<List<Integer>> threeSum(
       int[] nums) {
     Arrays.sort(nums);
-    List<List<Integer>> triples =
+    List<List<Integer>> triplets =
         new ArrayList<>();
     int n = nums.length;
     for (int i = 0; i < n - 2; i++) {
@@ -22,7 +22,7 @@ code: |
         int third = nums[right];
         int sum = first + second + third;
         if (sum == 0) {
-          triples.add(List.of(
+          triplets.add(List.of(
               first, second, third));
           while (left < right &&
               {{b3}}) {
@@ -35,21 +35,24 @@ code: |
         }
       }
     }
-    return triples;
+    return triplets;
   }
 blanks:
   - id: b1
     answer: 'first == nums[i - 1]'
-    explanation: Looking backward skips a value only after it has had one turn with its copies available.
+    explanation: >-
+      Skip a value only after its first copy has been tried; comparing with the next element can
+      miss triplets that use two copies.
   - id: b2
     answer: 'i + 1'
-    explanation: Searching strictly to the right prevents the anchor from being counted twice.
+    explanation: Starting after `i` prevents the same element from being used twice.
   - id: b3
     answer: 'nums[left] == second'
-    explanation: Another copy of the middle value could only rebuild the triple just recorded.
+    explanation: Another copy of the second value would only repeat the triplet just recorded.
   - id: b4
     answer: 'sum < 0'
-    explanation: Moving the left pointer brings in a larger number, the cure for a total that is too low.
+    explanation: >-
+      Advancing `left` moves toward larger values, which helps only when the sum is too small.
 distractors:
   - 'first == nums[i + 1]'
   - 'i'
@@ -58,14 +61,14 @@ distractors:
 approach:
   question: Once one of the three numbers is fixed, what simpler problem remains?
   concept: >-
-    Fixing the smallest number leaves a search for a pair with a known total. In a sorted array two
-    pointers find all such pairs in one sweep, and repeats are easy to avoid because they are
-    neighbors.
+    Fixing the smallest number leaves a search for a pair with a known sum. In a sorted array two
+    pointers find all such pairs in one pass, repeated for each of the n elements. Duplicates are
+    adjacent, so they are easy to skip.
   steps:
-    - Sort, then let each distinct value serve as the anchor.
+    - Sort, then fix each distinct value as the first number.
     - Put a pointer at each end of the part to its right.
-    - Raise the low end for a negative total, and lower the high end for a positive one.
-    - On zero, record the triple and move past all copies of its middle value.
+    - Move the left pointer for a negative sum, and the right pointer for a positive one.
+    - On zero, record the triplet and skip all copies of its second value.
   timeComplexity: O(n²)
   spaceComplexity: O(log n)
 judge:

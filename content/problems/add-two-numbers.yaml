@@ -1,7 +1,7 @@
 statement: >-
-  Two non-negative integers are stored one digit per node, **ones digit first**, so 58 is `[8, 5]`.
-  Produce their sum in the same form. Neither has leading zeros, and they can be too big for a
-  `long`.
+  Two linked lists each store a non-negative integer, one digit per `ListNode` (`val`, `next`),
+  **least significant digit first**: 58 is `[8, 5]`. Return their sum in the same form. Neither has
+  leading zeros, and they can be too large for a `long`.
 code: |
   ListNode addTwoNumbers(
       ListNode list1, ListNode list2) {
@@ -30,16 +30,17 @@ code: |
 blanks:
   - id: b1
     answer: 'carry > 0'
-    explanation: Adding 5 and 5 shows that the result can need a node after both inputs have ended.
+    explanation: A final carry of 1 needs its own node after both lists have ended, as in 5 + 5.
   - id: b2
     answer: 'sum % 10'
-    explanation: A column has room for just the ones digit of its total.
+    explanation: The node stores only the ones digit of the sum, whether or not the sum reaches 10.
   - id: b3
     answer: 'sum / 10'
-    explanation: Integer division yields 1 for totals from 10 to 19, and 0 for anything less.
+    explanation: Integer division yields 1 for sums from 10 to 19, and 0 for anything less.
   - id: b4
     answer: 'tail.next = node'
-    explanation: More significant digits come later in the list, so each new one goes on the end.
+    explanation: >-
+      More significant digits come later in the list, so each new node is appended at the tail.
 distractors:
   - 'carry > 1'
   - 'sum - 10'
@@ -48,13 +49,13 @@ distractors:
 approach:
   question: Where do you start when you add two long numbers on paper?
   concept: >-
-    Column addition works from the ones upward, the very order in which these lists deliver their
-    digits. Nothing but the carry passes between columns, so the full numbers never have to fit in a
-    variable.
+    Column addition starts at the ones digit, which is the order of these lists. Only the carry
+    passes between columns, so the full numbers never have to fit in a variable. For inputs of m and
+    n digits, the result has at most one node more than the longer input.
   steps:
-    - Total the carry and whichever digits this column has.
-    - Append the ones digit of that total.
-    - Pass its tens digit to the next column.
+    - Add the carry and the current digit of each list that has one.
+    - Append the ones digit of that sum.
+    - Carry its tens digit to the next column.
     - Continue while any digit or carry remains.
   timeComplexity: O(max(m, n))
   spaceComplexity: O(max(m, n))

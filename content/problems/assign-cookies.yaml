@@ -1,6 +1,7 @@
 statement: >-
-  `greed` gives the smallest cookie that each child will accept, and `sizes` gives the cookies you
-  have, if any. Cookies cannot be split or combined. How many children can you satisfy at most?
+  `greed[i]` is the minimum cookie size that satisfies child `i`, and `sizes` lists the sizes of
+  your cookies, if any. Each child gets at most one cookie, and cookies cannot be split. Return the
+  maximum number of satisfied children.
 code: |
   int findContentChildren(
       int[] greed, int[] sizes) {
@@ -20,30 +21,36 @@ code: |
 blanks:
   - id: b1
     answer: 'cookie < sizes.length'
-    explanation: The supply may end while children are still waiting.
+    explanation: >-
+      `cookie` indexes `sizes`, and the cookies can run out before the children do.
   - id: b2
     answer: 'size >= greed[child]'
-    explanation: Greed is a minimum, met by an exact fit as well as by anything bigger.
+    explanation: >-
+      Greed is a minimum, so an equal size satisfies the child, and so does any larger one.
   - id: b3
     answer: 'child++'
-    explanation: Children leave the line only when satisfied, so this index doubles as the count.
+    explanation: >-
+      The index advances only when a child is satisfied, so it is also the count to return.
   - id: b4
     answer: 'cookie++'
-    explanation: Eaten or too small for everyone remaining, this cookie is finished either way.
+    explanation: >-
+      The cookie was either assigned or is too small for every remaining child, so move on in both
+      cases.
 distractors:
   - 'cookie < greed.length'
   - 'size > greed[child]'
   - 'size == greed[child]'
 approach:
-  question: Who is the best person to offer your smallest cookie to?
+  question: Which child should be offered your smallest cookie?
   concept: >-
-    Spending a big cookie where a small one would do can never help. Serving the least demanding
-    child with the smallest acceptable cookie preserves the most options for everybody else.
+    Using a large cookie where a small one is enough never helps, so greedily give the least greedy
+    child the smallest sufficient cookie. Sorting dominates the cost, with n as the length of the
+    longer array.
   steps:
-    - Arrange both children and cookies from small to large.
-    - Offer the cookies one by one to the first child in line.
-    - Call the next child after each acceptance.
-    - Count who has been served when either line ends.
+    - Sort the children and the cookies in ascending order.
+    - Compare each cookie with the first unsatisfied child.
+    - Advance to the next child when the cookie is large enough.
+    - Return the number of satisfied children when either array ends.
   timeComplexity: O(n log n)
   spaceComplexity: O(log n)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  Using the distinct positive numbers in `candidates`, each **as often as you like**, list every way
-  to reach the positive total `target`. Rearranging the same numbers does not make a new way.
+  `candidates` holds distinct positive integers. Return all unique combinations of them that sum to
+  the positive `target`, in any order. Each candidate may be used **any number of times**.
+  Combinations that differ only in order are the same.
 code: |
   List<List<Integer>> combinationSum(
       int[] candidates, int target) {
@@ -36,16 +37,20 @@ code: |
 blanks:
   - id: b1
     answer: 'remaining == 0'
-    explanation: With nothing left to cover, the chosen numbers hit the target exactly.
+    explanation: When nothing remains, the chosen numbers sum to exactly the target.
   - id: b2
     answer: 'remaining < 0'
-    explanation: Positive numbers can never repair an overshoot.
+    explanation: >-
+      All candidates are positive, so a sum that exceeds the target can never come back down to it.
   - id: b3
     answer: 'i, remaining - value'
-    explanation: Holding the index still is what permits the same candidate to be taken again.
+    explanation: >-
+      Keeping `i` allows this candidate again, while restarting at 0 would produce the same
+      combination in other orders.
   - id: b4
     answer: 'i + 1, remaining'
-    explanation: Declining a candidate costs nothing and retires it for the rest of this branch.
+    explanation: >-
+      Skipping a candidate moves on to the next index and leaves the remaining sum unchanged.
 distractors:
   - 'remaining > 0'
   - 'i + 1, remaining - value'
@@ -54,15 +59,15 @@ distractors:
 approach:
   question: How do you allow repeats without also producing every reordering?
   concept: >-
-    Decide how many copies of one candidate to use before considering the next, and never go back.
-    A branch is at most d decisions deep, where d is the number of candidates plus the target divided
-    by the smallest of them.
+    Decide how many copies of one candidate to use before considering the next, and never return to
+    an earlier one. Each call branches twice, to a depth of at most d: the number of candidates plus
+    the quotient of the target and the smallest candidate.
   steps:
-    - Save the combination when it matches the target.
-    - Abandon it after an overshoot or when the candidates run out.
-    - In one branch, take the current candidate and leave it on offer.
-    - In the other, move on without it.
-  timeComplexity: O(2ᵈ)
+    - Record the combination when its sum equals the target.
+    - Backtrack when the sum exceeds the target or no candidates are left.
+    - In one branch, add the current candidate and keep it available.
+    - In the other, skip to the next candidate.
+  timeComplexity: O(2^d)
   spaceComplexity: O(d)
 judge:
   comparator: unorderedDeep

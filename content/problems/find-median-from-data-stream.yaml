@@ -1,7 +1,7 @@
 statement: >-
-  Integers arrive one by one through `addNum`. At any point after the first, `findMedian` must
-  report, in constant time, the middle of everything received so far in sorted order. When two
-  numbers share the middle, average them.
+  Design a class where `addNum` adds an integer and `findMedian` returns the median so far in
+  constant time: the middle value in sorted order, or the mean of the two middle values. At least
+  one number is added first. Example outputs list only the `findMedian` results.
 code: |
   class MedianFinder {
     Queue<Integer> lower =
@@ -37,22 +37,23 @@ blanks:
   - id: b2
     answer: 'lower.poll()'
     explanation: >-
-      Handing over the largest of the small half keeps the halves ordered, wherever the new number
-      belongs.
+      Moving the maximum of `lower` keeps every value in `lower` at most every value in `upper`;
+      peeking would duplicate it.
   - id: b3
     answer: 'surplus > 0'
     explanation: >-
-      The spare element of an odd count is expected in `lower`, so `upper` may never be the bigger
-      heap.
+      With an odd count, `findMedian` expects the extra element in `lower`, so `upper` must never be
+      the larger heap.
   - id: b4
     answer: 'upper.poll()'
-    explanation: Only the minimum of the large half can cross back without breaking the order.
+    explanation: >-
+      The minimum of `upper` must be removed, not just read, as it moves back to balance the sizes.
   - id: b5
     answer: 'lower.peek()'
-    explanation: A query reads the top of the small half and must leave it there for later calls.
+    explanation: The maximum of `lower` is a middle value, and a query must not remove it.
   - id: b6
     answer: '(left + right) / 2.0'
-    explanation: A floating-point divisor preserves the half that integer division would truncate.
+    explanation: Dividing by a `double` keeps the fraction that integer division would truncate.
 distractors:
   - 'a.compareTo(b)'
   - 'surplus > 1'
@@ -61,15 +62,15 @@ distractors:
 approach:
   question: Do you need the whole stream in order, or only the numbers next to its middle?
   concept: >-
-    Hold the smaller half in a max-heap and the larger half in a min-heap, and the two tops are the
-    middle of the data. An insertion costs a few logarithmic heap operations, after which a query
-    just looks at the tops.
+    Keep the lower half of the n numbers in a max-heap and the upper half in a min-heap, and the two
+    tops are the middle values. An insertion takes a few logarithmic heap operations, and a query
+    reads the tops in constant time.
   steps:
-    - Send every arrival into the small half.
-    - Pass the maximum of that half across to the large half.
-    - Move one number back if the large half now has more.
-    - For an odd count, report the top of the small half.
-    - For an even count, take the mean of both tops.
+    - Add each new number to the lower half.
+    - Move the maximum of that half to the upper half.
+    - Move the upper half's minimum back if that half is now larger.
+    - For an odd count, return the top of the lower half.
+    - For an even count, return the mean of both tops.
   timeComplexity: O(log n)
   spaceComplexity: O(n)
 tests:

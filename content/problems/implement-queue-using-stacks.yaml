@@ -1,7 +1,7 @@
 statement: >-
-  Build a first-in, first-out queue out of two stacks. `push` joins the back, `pop` removes and
-  returns the front, `peek` reads it, and `empty` says whether nothing is left. Nobody calls `pop`
-  or `peek` on an empty queue.
+  Implement a first-in, first-out queue with two stacks. `push` adds to the back, `pop` removes and
+  returns the front, `peek` returns the front, and `empty` returns whether the queue is empty. `pop`
+  and `peek` are never called on an empty queue. Example outputs list only returned values.
 code: |
   class MyQueue {
     Deque<Integer> input =
@@ -35,31 +35,35 @@ code: |
 blanks:
   - id: b1
     answer: 'input.push(x)'
-    explanation: New elements wait on their own stack, where they cannot cover the older ones.
+    explanation: New elements go on `input`; on `output` they would be popped before older ones.
   - id: b2
     answer: 'output.isEmpty()'
-    explanation: Transferring any earlier would bury elements that are due to leave first.
+    explanation: >-
+      Transferring while `output` still has elements would put newer elements on top of older ones.
   - id: b3
     answer: '!input.isEmpty()'
     explanation: >-
-      The oldest waiting element is at the very bottom, so the transfer has to take them all.
+      The oldest element of `input` is at the bottom, so the transfer has to move them all.
   - id: b4
     answer: 'input.pop()'
-    explanation: Taking from one top and placing on the other reverses the order, oldest uppermost.
+    explanation: >-
+      Popping from one stack and pushing onto the other reverses the order; peeking would never
+      empty `input`.
 distractors:
   - 'output.push(x)'
   - '!output.isEmpty()'
   - 'input.isEmpty()'
   - 'input.peek()'
 approach:
-  question: What happens to the order of a stack when you pour it into another?
+  question: What happens to the order of elements when you move them from one stack to another?
   concept: >-
-    A stack reverses arrival order, and a second stack reverses it back. Each element makes that
-    crossing only once, so the occasional long transfer averages out to constant time per operation.
+    A stack reverses insertion order, and a second stack reverses it back. Each of the n elements is
+    transferred at most once, so the time per operation is amortized constant even though one
+    transfer can be long.
   steps:
-    - Collect arrivals on the first stack.
-    - Serve reads and removals from the second.
-    - When the second runs dry, pour all of the first into it.
+    - Push new elements onto the first stack.
+    - Peek and pop from the second.
+    - When the second is empty, move every element of the first onto it.
     - The queue is empty only if both stacks are.
   timeComplexity: O(1) amortized
   spaceComplexity: O(n)

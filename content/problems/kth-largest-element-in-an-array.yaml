@@ -1,7 +1,6 @@
 statement: >-
-  Which value would stand in position `k`, counting from 1, if `nums` were ordered from largest to
-  smallest? Answer without sorting the array. Repeats count separately, `k` is a valid position, and
-  elements span the **whole** `int` range.
+  Return the kth largest element of `nums` without sorting the array. Duplicates count separately,
+  and `k` is between 1 (the maximum) and the array's length. Elements can be **any** `int`.
 code: |
   int findKthLargest(int[] nums, int k) {
     Queue<Integer> heap =
@@ -21,17 +20,18 @@ blanks:
   - id: b1
     answer: 'Integer.compare(a, b)'
     explanation: >-
-      Ascending order keeps the weakest candidate on top, and unlike subtraction this comparison
-      cannot overflow.
+      Ascending order, which is also the default, makes a min-heap; `a - b` would overflow for
+      values far apart.
   - id: b2
     answer: 'heap.size() < k'
-    explanation: Values enter unchallenged only while fewer than `k` candidates are held.
+    explanation: Elements are added unconditionally only until the heap has `k` of them.
   - id: b3
     answer: 'num > heap.peek()'
-    explanation: A newcomer earns a spot by beating the smallest of the current candidates.
+    explanation: >-
+      An element is among the `k` largest so far only if it exceeds the smallest one in the heap.
   - id: b4
     answer: 'heap.poll()'
-    explanation: Evicting the top makes room, so exactly `k` values remain after the insertion.
+    explanation: Removing the minimum leaves exactly `k` elements after the insertion.
 distractors:
   - 'Integer.compare(b, a)'
   - 'a - b'
@@ -39,16 +39,16 @@ distractors:
   - 'num < heap.peek()'
   - 'heap.remove(num)'
 approach:
-  question: If you could remember only k numbers, which one would you give up first?
+  question: If you could store only k numbers, which one would you discard first?
   concept: >-
-    The kth largest value is the smallest member of the k largest. A min-heap capped at k entries
-    keeps that member within reach and replaces it cheaply when something bigger arrives.
-    Quickselect averages linear time, but it reorders the input and can degrade to quadratic.
+    The kth largest of the n elements is the smallest of the k largest. A min-heap limited to k
+    entries keeps that element on top and replaces it in logarithmic time. Quickselect averages
+    linear time, but it reorders the input and can degrade to quadratic.
   steps:
     - Fill a min-heap with the first k numbers.
-    - Measure each later number against the top.
-    - Swap the top out whenever the new number is bigger.
-    - Finish by reading the top once more.
+    - Compare each later number with the top.
+    - Replace the top whenever the new number is larger.
+    - Return the top of the heap after the last number.
   timeComplexity: O(n log k)
   spaceComplexity: O(k)
 tests:

@@ -1,6 +1,6 @@
 statement: >-
-  Bars of width 1 stand side by side, with the non-negative sizes listed in `heights`. How large is
-  the area of the biggest upright rectangle that fits entirely inside them? That area fits in an
+  `heights` lists the non-negative heights of the bars of a histogram, each of width 1. Return the
+  area of the largest axis-aligned rectangle that fits inside the histogram. That area fits in an
   `int`.
 code: |
   int largestRectangleArea(
@@ -29,22 +29,24 @@ blanks:
   - id: b1
     answer: 'i <= n'
     explanation: >-
-      One extra round with a bar of height 0 closes the rectangles that reach the right edge.
+      One extra iteration with height 0 pops the bars whose rectangles reach the right edge.
   - id: b2
     answer: 'heights[stack.peek()]'
     explanation: >-
-      The tallest open bar is inspected without removing it, because it may yet extend further.
+      Compare with the current top of the stack without popping it, because its rectangle may extend
+      further.
   - id: b3
     answer: 'heights[stack.pop()]'
-    explanation: >-
-      Removing the finished bar gives its height and uncovers the bar that bounds it on the left.
+    explanation: Popping gives the rectangle's height and exposes the index of its left boundary.
   - id: b4
     answer: 'i - left - 1'
     explanation: >-
       The rectangle lies strictly between its two boundaries, so neither of them is counted.
   - id: b5
     answer: 'stack.push(i)'
-    explanation: An index gives both a height and a position, and widths need the position.
+    explanation: >-
+      The stack must hold indices, because an index gives both the height and the position needed
+      for the width.
 distractors:
   - 'i < n'
   - 'heights[i - 1]'
@@ -54,14 +56,14 @@ distractors:
 approach:
   question: If one bar sets the height, how far can its rectangle stretch each way?
   concept: >-
-    A rectangle spreads until a shorter bar blocks it on either side. On a stack of bars that never
-    decrease in height, the bar that forces a removal is the right boundary and the one underneath
-    is the left. Every bar is thus measured once, at the moment it leaves.
+    A bar's rectangle extends to the nearest shorter bar on each side. On a monotonic stack of
+    non-decreasing heights, the bar that causes a pop is the right boundary and the entry underneath
+    is the left. Each of the n bars is pushed once and popped at most once.
   steps:
-    - Go through the bars, ending with an imaginary one of height zero.
-    - While the new bar is shorter than the top of the stack, take the top off.
-    - Multiply its height by the gap between the new top and the new bar.
-    - Remember the greatest product, then stack the position of the new bar.
+    - Scan the bars, ending with a sentinel of height zero.
+    - While the current bar is shorter than the top of the stack, pop the top.
+    - Multiply its height by the number of bars between the new top and the current bar.
+    - Track the maximum area, then push the current index.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 tests:

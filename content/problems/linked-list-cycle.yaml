@@ -1,7 +1,7 @@
 statement: >-
-  Does following the links from `head` go on forever? Use constant memory, and expect repeated
-  values. In the example, the last node links back to the node at `cycleIndex`; -1 would mean that
-  the list simply ends.
+  Return whether the linked list at `head` has a cycle, using constant space. Each `ListNode` has
+  `val` and `next`; values may repeat, and the list may be empty. In examples, the last node links
+  back to the node at index `cycleIndex` (-1 means no cycle). Your method does not receive it.
 code: |
   boolean hasCycle(ListNode head) {
     ListNode slow = head;
@@ -19,31 +19,34 @@ code: |
 blanks:
   - id: b1
     answer: 'fast.next != null'
-    explanation: A double step is safe only if the node in between exists.
+    explanation: >-
+      `fast` moves two nodes at a time, so the node in between must exist too.
   - id: b2
     answer: 'slow.next'
-    explanation: The trailing pointer follows one link per round from its own position.
+    explanation: The slow pointer advances one node from its own position.
   - id: b3
     answer: 'fast.next.next'
-    explanation: Two links per round gains exactly one node on the other pointer, too little to jump over it.
+    explanation: >-
+      Advancing two nodes closes the gap by exactly one per iteration, so `fast` cannot skip over
+      `slow`.
   - id: b4
     answer: 'slow == fast'
-    explanation: Different nodes can carry equal values, so only identity proves a meeting.
+    explanation: Different nodes can hold equal values, so compare the references.
 distractors:
   - 'slow.next != null'
   - 'fast.next'
   - 'slow.val == fast.val'
 approach:
-  question: What happens to two runners of different speeds on a circular track?
+  question: What happens to two pointers that move through a cycle at different speeds?
   concept: >-
-    On a list with an end, the quicker pointer just reaches it. Inside a cycle neither can leave, and
-    the distance between them shrinks by one each round until they coincide. The technique is known
-    as Floyd's cycle detection.
+    Without a cycle, the fast pointer reaches the end of the n nodes. Inside a cycle, its distance
+    to the slow pointer shrinks by one per iteration until they meet. This is Floyd's cycle
+    detection.
   steps:
-    - Release two pointers from the head.
-    - Move one at twice the pace of the other.
-    - Landing on the same node reveals a cycle.
-    - Reaching the end rules one out.
+    - Start two pointers at the head.
+    - Advance one by one node and the other by two.
+    - Return true if they reach the same node.
+    - Return false if the faster one reaches the end.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 judge:

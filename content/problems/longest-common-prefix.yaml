@@ -1,6 +1,6 @@
 statement: >-
-  Return the longest run of characters that **every** word in `strs` begins with, which may be the
-  empty string. There is at least one word, though a word can have no letters.
+  Return the longest prefix that **every** string in `strs` starts with, or the empty string if
+  there is none. `strs` has at least one string, and a string may be empty.
 code: |
   String longestCommonPrefix(
       String[] strs) {
@@ -21,35 +21,35 @@ blanks:
   - id: b1
     answer: 'first.length()'
     explanation: >-
-      The outer loop walks over character positions, and a shared prefix cannot outgrow the first
-      word.
+      `i` is a character index, and the common prefix cannot be longer than the first string.
   - id: b2
     answer: 'i == word.length()'
     explanation: >-
-      A word that has run out ends the prefix, and this must be known before reading from it.
+      A string has no character at the index equal to its length, so check for that before calling
+      `charAt`.
   - id: b3
     answer: 'word.charAt(i) != c'
-    explanation: One dissenting word is enough to disqualify the column.
+    explanation: One string with a different character at this index ends the common prefix.
   - id: b4
     answer: 'word.substring(0, i)'
     explanation: >-
-      The end index is exclusive, so this keeps just the columns on which all words agreed.
+      The end index is exclusive, so this returns only the characters that matched in every string.
 distractors:
   - 'strs.length'
   - 'i > word.length()'
   - 'word.charAt(i) == c'
   - 'word.substring(0, i + 1)'
 approach:
-  question: With the words written one under another, where is the first column that disagrees?
+  question: What is the first index at which the strings differ?
   concept: >-
-    A prefix is shared only while every word has the same character in each position. Checking
-    column by column stops at the earliest conflict, so for n words and a prefix of m characters,
-    little beyond those characters is read.
+    A prefix is common only while every string has the same character at each index. Vertical
+    scanning stops at the first mismatch, so it reads about m characters from each of the n strings,
+    where m is the length of the common prefix.
   steps:
-    - Use the first word as the reference.
-    - Hold each of its characters against the same position in all the words.
-    - Cut just before the position where some word ends or differs.
-    - With no conflict, the entire reference is the prefix.
+    - Use the first string as the reference.
+    - Compare each of its characters with the same index in every string.
+    - Return the prefix before the first index where a string ends or differs.
+    - With no mismatch, return the entire first string.
   timeComplexity: O(m · n)
   spaceComplexity: O(1)
 tests:

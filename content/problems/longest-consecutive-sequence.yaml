@@ -1,6 +1,6 @@
 statement: >-
-  How long is the longest streak of consecutive integers that can be picked from `nums`, ignoring
-  their positions? Answer in linear time. Values lie within a billion of zero and may repeat.
+  Return the length of the longest sequence of consecutive integers, such as 3, 4, 5, that all occur
+  in `nums`, in any order. Use linear time. Values may repeat and lie between -10^9 and 10^9.
 code: |
   int longestConsecutive(int[] nums) {
     Set<Integer> set = new HashSet<>();
@@ -24,31 +24,34 @@ code: |
 blanks:
   - id: b1
     answer: 'set.contains(start - 1)'
-    explanation: A value with a predecessor is inside a streak that gets measured from its true beginning.
+    explanation: >-
+      A value whose predecessor is in the set does not start a sequence, and skipping it keeps the
+      time linear.
   - id: b2
     answer: 'set.contains(end + 1)'
-    explanation: The streak grows for as long as the successor of its top value exists.
+    explanation: The sequence continues while the successor of its current end is in the set.
   - id: b3
     answer: 'end - start + 1'
-    explanation: Subtraction counts the gaps between members, and there is one more member than gaps.
+    explanation: Both ends are inclusive, so the length is one more than their difference.
   - id: b4
     answer: 'Math.max(best, length)'
-    explanation: Separate streaks cannot be joined, so only the longest is retained.
+    explanation: >-
+      Separate sequences cannot be joined, so keep the longest instead of adding the lengths.
 distractors:
   - 'set.contains(start + 1)'
   - '!set.contains(start - 1)'
   - 'end - start'
   - 'best + length'
 approach:
-  question: How can you tell, without sorting, that a number begins a streak?
+  question: How can you tell, without sorting, that a number starts a sequence?
   concept: >-
-    A streak begins at a number whose predecessor is missing. Counting upward from those numbers
-    alone touches each value once, which keeps the nested loops linear.
+    A sequence starts at a number whose predecessor is missing. Counting upward from those numbers
+    alone visits each of the n values at most once, which keeps the nested loops linear.
   steps:
-    - Load the values into a hash set.
-    - Pass over any value that has a predecessor there.
+    - Add the values to a hash set.
+    - Skip any value whose predecessor is in the set.
     - From the others, count upward until a number is missing.
-    - Keep the greatest count.
+    - Keep the largest count.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 tests:

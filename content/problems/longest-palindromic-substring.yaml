@@ -1,7 +1,6 @@
 statement: >-
-  A palindrome reads the same in both directions. Extract the longest one that appears as a
-  contiguous piece of the non-empty string `s`. Among several of equal length, choose the
-  **leftmost**.
+  Return the longest contiguous substring of the non-empty string `s` that is a palindrome, meaning
+  that it reads the same forward and backward. If several have that length, return the **leftmost**.
 code: |
   String longestPalindrome(String s) {
     int start = 0;
@@ -34,22 +33,25 @@ code: |
 blanks:
   - id: b1
     answer: 'i + 1'
-    explanation: An even palindrome is centered on two adjacent characters rather than on one.
+    explanation: >-
+      An even-length palindrome is centered on two characters: the one at `i` and the one after it.
   - id: b2
     answer: 'i - (length - 1) / 2'
     explanation: >-
-      In the even case `i` is the left of the two central characters, and taking 1 off before
-      halving allows for that.
+      For an even length, `i` is the left of the two center characters, so subtract 1 before
+      halving; odd lengths are unaffected.
   - id: b3
     answer: 'start + best'
     explanation: >-
       The second argument of `substring` is the position after the last character, not a length.
   - id: b4
     answer: 'left >= 0'
-    explanation: Index 0 is a real character, and a palindrome may well begin there.
+    explanation: A palindrome can start at index 0, so that character must be compared too.
   - id: b5
     answer: 'right - left - 1'
-    explanation: Each pointer has overshot the palindrome by one cell when the loop stops.
+    explanation: >-
+      When the loop stops, both pointers are one index outside the palindrome, so neither is
+      counted.
 distractors:
   - 'i - 1'
   - 'i - length / 2'
@@ -59,14 +61,14 @@ distractors:
 approach:
   question: How many different centers could a palindrome have?
   concept: >-
-    Every palindrome mirrors around a character or around the gap between two, which makes only
-    about 2n centers. Growing outward from one finds its longest palindrome directly, with no table
-    of substrings to store.
+    Every palindrome is centered on a character or between two, so a string of n characters has
+    about 2n centers. Expanding from one center finds its longest palindrome in linear time, with no
+    table of substrings to store.
   steps:
     - Try each character, and the gap after it, as a center.
-    - Widen in both directions for as long as the ends agree.
-    - When a width sets a new record, convert the center to a starting index.
-    - Slice out the record holder.
+    - Expand in both directions while the end characters match.
+    - For a new maximum length, convert the center to a start index.
+    - Return the substring with that start and length.
   timeComplexity: O(n²)
   spaceComplexity: O(1)
 tests:

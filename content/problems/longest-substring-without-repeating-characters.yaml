@@ -1,6 +1,7 @@
 statement: >-
-  Measure the longest unbroken stretch of `s` in which no character occurs twice. The text is ASCII
-  and possibly empty; spaces, digits and letter case all count.
+  Return the length of the longest substring of `s` that has no repeated character. A substring is
+  contiguous. `s` may be empty and can hold any ASCII characters; uppercase and lowercase letters
+  are different.
 code: |
   int lengthOfLongestSubstring(String s) {
     Map<Character, Integer> seen =
@@ -22,16 +23,23 @@ code: |
 blanks:
   - id: b1
     answer: 'previous >= start'
-    explanation: A copy left of the window is harmless, and reacting to it would drag the window backward.
+    explanation: >-
+      Only an occurrence inside the window, including at `start` itself, is a repeat; an earlier one
+      must be ignored.
   - id: b2
     answer: 'previous + 1'
-    explanation: Jumping just past the older copy is the smallest move that removes the repeat.
+    explanation: >-
+      The window must start just after the earlier occurrence; moving it by one may leave the repeat
+      inside.
   - id: b3
     answer: 'seen.put(c, i)'
-    explanation: Overwriting matters here because only the latest occurrence can clash with a future one.
+    explanation: >-
+      The index must be overwritten, because only the latest occurrence can still be inside the
+      window.
   - id: b4
     answer: 'i - start + 1'
-    explanation: The characters on both edges are part of the window.
+    explanation: >-
+      The window includes both `start` and `i`, so its length is their difference plus one.
 distractors:
   - 'previous >= 0'
   - 'previous > start'
@@ -39,15 +47,16 @@ distractors:
   - 'seen.putIfAbsent(c, i)'
   - 'i - start'
 approach:
-  question: When a character repeats, how much of the current stretch can be saved?
+  question: When a character repeats, how much of the current substring can you keep?
   concept: >-
-    Everything after the older copy is still free of repeats. Knowing where each character last
-    appeared lets the left edge of a sliding window jump straight there, and it never has to retreat.
+    Everything after the earlier occurrence is still free of repeats. Storing the last index of each
+    character lets the start of a sliding window jump there, so each of the n characters is read
+    once. The map holds at most 128 ASCII characters, which is constant space.
   steps:
-    - Widen the window by one character.
-    - Should that character be inside already, cut off everything through its older copy.
-    - Note its newest index.
-    - Track the widest window along the way.
+    - Extend the window by one character.
+    - If that character is already in the window, move the start past its earlier occurrence.
+    - Store its latest index.
+    - Track the maximum window length.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

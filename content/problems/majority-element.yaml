@@ -1,6 +1,6 @@
 statement: >-
-  One value is guaranteed to fill **more than half** of the cells in `nums`. Identify it while using
-  only a constant amount of extra memory.
+  Return the majority element of `nums`: the value that makes up **more than half** of the array. It
+  is guaranteed to exist. Use linear time and constant extra space.
 code: |
   int majorityElement(int[] nums) {
     int candidate = 0;
@@ -20,28 +20,33 @@ code: |
 blanks:
   - id: b1
     answer: 'votes == 0'
-    explanation: An empty tally means everything so far has cancelled out, leaving the seat open.
+    explanation: >-
+      A count of zero means that all earlier elements have cancelled in pairs, so a new candidate is
+      needed.
   - id: b2
     answer: 'nums[i] == candidate'
-    explanation: Support comes only from another copy of the leading value.
+    explanation: >-
+      The count belongs to the candidate, so compare with the candidate, not with the previous
+      element.
   - id: b3
     answer: 'votes--'
-    explanation: A rival cancels a single vote, not the entire lead.
+    explanation: A different value cancels exactly one occurrence of the candidate, not all of them.
 distractors:
   - 'votes < 0'
   - 'nums[i] == nums[i - 1]'
   - 'votes = 0'
   - 'votes = 1'
 approach:
-  question: What survives if you keep deleting two values that differ?
+  question: What remains if you keep deleting two values that differ?
   concept: >-
-    Removing two different values costs the majority at most one copy. Because it outnumbers all the
-    others combined, it cannot be eliminated. Boyer-Moore voting does this pairing with a counter.
+    Removing two different values removes at most one copy of the majority element, which outnumbers
+    all the others combined and so always remains. Boyer-Moore voting does this pairing with a
+    counter, in one pass over the n elements.
   steps:
-    - Nominate the current value whenever nobody leads.
-    - Raise the tally for a match.
-    - Take one off for anything else.
-    - Whoever is nominated at the end has won.
+    - When the count is zero, make the current value the candidate.
+    - Increment the count if the value equals the candidate.
+    - Decrement it for any other value.
+    - Return the final candidate.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  Among all runs of one or more adjacent numbers in `nums`, find the largest sum. The array is not
-  empty, may hold negatives, and no run's sum overflows an `int`.
+  Return the largest sum of any **non-empty** subarray of `nums`. A subarray is a contiguous part of
+  the array. `nums` has at least one element and may contain negatives, and every subarray sum fits
+  in an `int`.
 code: |
   int maxSubArray(int[] nums) {
     int best = {{b1}};
@@ -17,31 +18,39 @@ code: |
 blanks:
   - id: b1
     answer: 'Integer.MIN_VALUE'
-    explanation: When every number is negative the result is negative too, and a starting record of zero would hide it.
+    explanation: >-
+      When every element is negative the result is negative too, and starting from 0 would return 0.
   - id: b2
     answer: 'sum < 0'
-    explanation: One negative number may be worth crossing, but a negative total can only reduce what follows.
+    explanation: >-
+      A subarray can contain a negative element and still be the best, but a negative running sum
+      only lowers what follows.
   - id: b3
     answer: 'sum += nums[i]'
-    explanation: The current number always joins the run, whether that run is old or has just restarted.
+    explanation: >-
+      The current element is added either way: it extends the previous subarray, or starts a new one
+      after a reset.
   - id: b4
     answer: 'Math.max(best, sum)'
-    explanation: Any index could be where the winning run ends, so each running total challenges the record.
+    explanation: >-
+      The best subarray can end at any index, so compare each running sum, not just each element,
+      with the maximum.
 distractors:
   - '0'
   - 'nums[i] < 0'
   - 'sum = nums[i]'
   - 'Math.max(best, nums[i])'
 approach:
-  question: When does the run behind you stop being worth keeping?
+  question: When is it better to start a new subarray than to extend the current one?
   concept: >-
-    The best run ending at an index either extends the best run ending just before it or begins
-    afresh. Kadane's algorithm settles that choice by the sign of the total carried so far.
+    The best subarray ending at an index either extends the best one ending just before it or starts
+    at that index. Kadane's algorithm decides by the sign of the running sum, once for each of the n
+    elements.
   steps:
-    - Carry a running total from left to right.
-    - Discard it once it has dropped below zero.
-    - Add the number at hand.
-    - Remember the highest total ever reached.
+    - Keep a running sum from left to right.
+    - Reset it to zero when it is negative.
+    - Add the current element.
+    - Track the largest running sum.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

@@ -1,7 +1,7 @@
 statement: >-
-  `nums1` and `nums2` are sorted ascending, and at most one is empty. Compute the median of all
-  their values together, in logarithmic time. With an even total, the median is the mean of the two
-  middle values.
+  `nums1` and `nums2` are ascending arrays of lengths `m` and `n`, and at most one is empty. Return
+  the median of all their values, in logarithmic time. The median is the middle value in sorted
+  order, or the mean of the two middle values when the count is even.
 code: |
   double findMedianSortedArrays(
       int[] nums1, int[] nums2) {
@@ -49,7 +49,7 @@ blanks:
   - id: b1
     answer: 'm > n'
     explanation: >-
-      Searching the shorter array guarantees that the matching cut falls inside the longer one.
+      Searching the shorter array guarantees that the matching index `j` stays between 0 and `n`.
   - id: b2
     answer: '(m + n + 1) / 2'
     explanation: >-
@@ -61,32 +61,33 @@ blanks:
   - id: b4
     answer: 'left1 > right2'
     explanation: >-
-      A left value of `nums1` above a right value of `nums2` shows that too much of `nums1` was
-      taken.
+      A left value of `nums1` above a right value of `nums2` shows that too many elements of `nums1`
+      were taken.
   - id: b5
     answer: 'left2 > right1'
     explanation: >-
-      Here `nums1` still has a small value on the right side, so its cut needs to advance.
+      A left value of `nums2` above a right value of `nums1` shows that too few elements of `nums1`
+      were taken.
   - id: b6
     answer: 'Math.min(right1, right2)'
-    explanation: The second middle value is whichever element comes first beyond the two cuts.
+    explanation: The second middle value is the smallest element on the right side of the partition.
 distractors:
   - 'm < n'
   - '(m + n) / 2'
   - 'left1 > left2'
   - 'Math.max(right1, right2)'
 approach:
-  question: Where would you cut each array so that the two left pieces form the smaller half?
+  question: Where would you partition each array so that the two left parts form the lower half?
   concept: >-
-    The left pieces must total half the elements, so choosing one cut fixes the other. The cuts are
-    correct when nothing on the left exceeds anything on the right, which only the four values
-    beside them can decide. A violation also says which way to move.
+    The left parts must hold half of all elements, so choosing one partition index determines the
+    other. The partition is correct when no left value exceeds any right value, which the four
+    boundary values are enough to check. A failed check also says which way to move.
   steps:
-    - Binary search over cut positions in the shorter array.
-    - Derive the second cut from the size of the smaller half.
-    - Treat positions beyond an array as infinitely small or large.
-    - Compare diagonally across the cuts, and shift until both diagonals are in order.
-    - Read the median from the values that border the cuts.
+    - Binary search for the partition index in the shorter array.
+    - Derive the other index from the size of the lower half.
+    - Treat values beyond an array's ends as infinitely small or large.
+    - Narrow the search until each array's last left value is at most the other's first right value.
+    - Compute the median from the boundary values.
   timeComplexity: O(log min(m, n))
   spaceComplexity: O(1)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  An office must host every `[start, end]` meeting in `intervals`, each of positive length. A room
-  can be reused the moment its meeting ends. What is the smallest number of rooms that will do?
+  `intervals` lists meetings as `[start, end]` times, in any order, with `start < end`. Return the
+  minimum number of rooms needed to hold them all. A meeting may start in a room at the exact time
+  that another ends there.
 code: |
   int minMeetingRooms(int[][] intervals) {
     Arrays.sort(intervals, (a, b) ->
@@ -21,16 +22,20 @@ code: |
 blanks:
   - id: b1
     answer: 'ends.peek() <= start'
-    explanation: The top of the heap is the first room to open up, and opening right on time is good enough.
+    explanation: >-
+      The top of the min-heap is the earliest end time, and that room is free if it is at or before
+      this start.
   - id: b2
     answer: 'ends.poll()'
-    explanation: Just one room changes hands, so just one old booking is dropped.
+    explanation: >-
+      The meeting reuses one room, so remove only that room's end time; the other rooms must stay
+      counted.
   - id: b3
     answer: 'ends.offer(end)'
-    explanation: All that later meetings need to know about this room is when it becomes available.
+    explanation: Later meetings need to know when this room becomes free, which is the end time.
   - id: b4
     answer: 'ends.size()'
-    explanation: Every room ever opened still has exactly one entry in the heap.
+    explanation: The heap holds exactly one entry for every room that has been allocated.
 distractors:
   - 'ends.peek() < start'
   - 'ends.peek() <= end'
@@ -40,13 +45,13 @@ distractors:
 approach:
   question: As a meeting begins, which room is the only one worth checking?
   concept: >-
-    If the room that frees up soonest is still busy, so are all the others, and a new one is
-    unavoidable. A min-heap of finishing times keeps that room on top.
+    If the room with the earliest end time is still in use, so are all the others, and a new room is
+    needed. A min-heap of end times finds that room for each of the n meetings.
   steps:
-    - Go through the meetings chronologically.
-    - Take over the room that empties first, provided it is free by now.
-    - Enter this meeting's finishing time in the heap.
-    - Read the room count off the number of entries.
+    - Sort the meetings by start time.
+    - If the earliest end time is not after this start, remove it to reuse that room.
+    - Add this meeting's end time to the heap.
+    - Return the size of the heap.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

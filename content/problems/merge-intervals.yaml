@@ -1,6 +1,6 @@
 statement: >-
-  You get at least one `[start, end]` interval, in no particular order. Combine those that overlap
-  or share an endpoint, and list the resulting intervals from left to right.
+  `intervals` holds at least one `[start, end]` pair, in any order, with `start <= end`. Merge the
+  intervals that overlap or share an endpoint, and return the result sorted by start.
 code: |
   int[][] merge(int[][] intervals) {
     Arrays.sort(intervals, (a, b) ->
@@ -23,31 +23,35 @@ code: |
 blanks:
   - id: b1
     answer: 'a[0], b[0]'
-    explanation: Ordering by start guarantees that no later interval reaches back into a finished block.
+    explanation: >-
+      Sorted by start, an interval can overlap only the last merged one; sorted by end, it could
+      span several.
   - id: b2
     answer: 'next[0] <= last[1]'
-    explanation: Starting exactly where the block ends still counts as contact.
+    explanation: >-
+      Intervals that share an endpoint are merged too, so the comparison includes equality.
   - id: b3
     answer: 'last[1], next[1]'
-    explanation: The newcomer may lie wholly inside the block, in which case the old end must survive.
+    explanation: >-
+      `next` may lie entirely inside `last`, so the merged end is the larger of the two ends.
   - id: b4
     answer: 'last = next'
-    explanation: After a gap, the interval just added becomes the block that others may extend.
+    explanation: After a gap, later intervals must be compared with the interval just added.
 distractors:
   - 'a[1], b[1]'
   - 'next[0] < last[1]'
   - 'next[0], next[1]'
   - 'last[1] = next[1]'
 approach:
-  question: In what order would intervals that belong together stand side by side?
+  question: Which sort order makes overlapping intervals adjacent?
   concept: >-
-    Once intervals are lined up by where they begin, each can touch only the most recent block of
-    the output. The first gap closes that block for good.
+    Once the n intervals are sorted by start, each can overlap only the last interval of the output.
+    If it starts after that interval ends, so do all the later ones, and that interval is final.
   steps:
-    - Line the intervals up by their starts.
-    - Open a block with the earliest one.
-    - Extend the block over each interval that touches it.
-    - At a gap, begin another block.
+    - Sort the intervals by start.
+    - Add the first one to the output.
+    - When an interval overlaps the last output interval, extend that interval's end.
+    - Otherwise append it as a new output interval.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  `nums1` starts with `m` ascending values and ends with `n` spare cells. `nums2` has `n` ascending
-  values. Fill `nums1` with all the values in order, without a third array. Either count can be 0.
+  `nums1` holds `m` values in ascending order, followed by `n` unused slots, shown as 0. `nums2`
+  holds `n` values in ascending order. Merge both into `nums1` **in place**, keeping it sorted. `m`
+  or `n` can be 0.
 code: |
   void merge(int[] nums1, int m,
       int[] nums2, int n) {
@@ -18,31 +19,35 @@ code: |
 blanks:
   - id: b1
     answer: 'm + n - 1'
-    explanation: Writing begins in the final spare cell, whose index is one below the combined count.
+    explanation: Writing starts at the last index of `nums1`, which is one less than its length.
   - id: b2
     answer: 'j >= 0'
-    explanation: As soon as `nums2` is used up, whatever is left of `nums1` already sits in the right cells.
+    explanation: >-
+      Every element of `nums2`, including index 0, must be copied; the rest of `nums1` is then
+      already in position.
   - id: b3
     answer: 'i >= 0'
-    explanation: The first array can run out early, though not before its value at index 0 has been compared.
+    explanation: >-
+      `nums1` can run out first, so check the index before reading; index 0 still has to be
+      compared.
   - id: b4
     answer: 'nums1[i] > nums2[j]'
-    explanation: Filling from the back means the bigger of the two values goes in first.
+    explanation: Filling from the back means that the larger of the two values is written first.
 distractors:
   - 'm + n'
   - 'j > 0'
   - 'i > 0'
   - 'nums1[i] < nums2[j]'
 approach:
-  question: Which end of the first array can you write to without destroying anything?
+  question: Which end of the first array can you write to without overwriting an unread value?
   concept: >-
-    The free space is at the back, exactly where the largest values belong. Working backward, the
-    write index never overtakes a value that is still waiting to be read.
+    The unused slots are at the back, exactly where the largest values belong. Merging from back to
+    front never overwrites a value that has not been read yet.
   steps:
-    - Point at the last real value of each array.
-    - Copy the larger one into the rightmost unfilled cell.
-    - Step back in the array that supplied it.
-    - Finish once the second array has nothing left.
+    - Start at the last value of each array.
+    - Copy the larger one into the rightmost unfilled slot.
+    - Step back in the array that it came from.
+    - Finish once the second array is exhausted.
   timeComplexity: O(m + n)
   spaceComplexity: O(1)
 judge:

@@ -1,6 +1,7 @@
 statement: >-
-  Splice the nodes of two ascending linked lists, `list1` and `list2`, into a single ascending list
-  and return its head. One or both may have no nodes.
+  Merge the ascending linked lists `list1` and `list2` into one ascending list by relinking their
+  nodes, and return its head. Either list may be empty (`null`). Each `ListNode` has the fields
+  `val` and `next`, and `[3, 4]` means node 3 followed by node 4.
 code: |
   ListNode mergeTwoLists(
       ListNode list1, ListNode list2) {
@@ -24,31 +25,33 @@ code: |
 blanks:
   - id: b1
     answer: 'list1.val <= list2.val'
-    explanation: The lower of the two front nodes is the lowest node not yet used.
+    explanation: >-
+      This branch takes from `list1`, which is correct when its head is the smallest remaining node.
   - id: b2
     answer: 'tail = tail.next'
-    explanation: Unless the tail follows the node it just gained, the next attachment replaces that node.
+    explanation: >-
+      `tail` must advance to the node just appended, or the next append replaces that node.
   - id: b3
     answer: 'list1 == null'
-    explanation: If the first list ran out, the leftovers must be in the second.
+    explanation: If `list1` is exhausted, the remaining nodes are in `list2`.
   - id: b4
     answer: 'dummy.next'
-    explanation: Real data begins one link after the placeholder.
+    explanation: The dummy node is not part of the result; the merged list starts right after it.
 distractors:
   - 'list1.val > list2.val'
   - 'tail.next = tail'
   - 'list2 == null'
   - 'tail.next'
 approach:
-  question: Which two nodes are the only contenders for the next position?
+  question: Which two nodes are the only candidates for the next position?
   concept: >-
-    A sorted list exposes its minimum at the front, so a single comparison picks each node of the
-    result. Building behind a placeholder spares the first node any special handling.
+    The minimum of a sorted list is its head, so one comparison picks each node of the result, for
+    lists of m and n nodes. A dummy node removes the special case for the first node.
   steps:
-    - Create a placeholder to build on.
-    - Attach the smaller front node and advance in its list.
-    - When one list ends, link the remainder of the other in one go.
-    - Leave the placeholder out of the result.
+    - Create a dummy node to append to.
+    - Append the smaller head and advance in its list.
+    - When one list ends, link the remainder of the other.
+    - Return the node after the dummy.
   timeComplexity: O(m + n)
   spaceComplexity: O(1)
 tests:

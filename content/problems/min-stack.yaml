@@ -1,7 +1,7 @@
 statement: >-
-  Extend the usual `push`, `pop` and `top` of a stack with `getMin`, which reveals the smallest
-  value currently stored. All four should take **constant time**. Only `push` is ever called while
-  the stack holds nothing.
+  Design a stack with `push`, `pop` (removes the top), `top` (returns it) and `getMin` (returns the
+  smallest stored value), each in **constant time**. Values may repeat, and only `push` is called on
+  an empty stack. Example outputs list only the results of `top` and `getMin`.
 code: |
   class MinStack {
     Deque<Integer> values =
@@ -36,18 +36,21 @@ blanks:
   - id: b1
     answer: 'mins.isEmpty()'
     explanation: >-
-      With no minimum on record there is nothing to compare against, and the new value takes the
-      role.
+      The first value is always a minimum, and `values` cannot be empty here because `val` was just
+      pushed.
   - id: b2
     answer: 'val <= getMin()'
     explanation: >-
       A tie is recorded too, so removing one copy of the minimum does not forget the other.
   - id: b3
     answer: 'removed == getMin()'
-    explanation: The history rolls back only when the departing value was the reigning minimum.
+    explanation: >-
+      The minimum changes only when the removed value is the current minimum; it can never be
+      smaller than that.
   - id: b4
     answer: 'mins.peek()'
-    explanation: Records never increase as they pile up, which makes the newest one the smallest.
+    explanation: >-
+      Each entry of `mins` is at most the one below it, so the top is the current minimum.
 distractors:
   - 'values.isEmpty()'
   - 'val < getMin()'
@@ -57,13 +60,14 @@ distractors:
 approach:
   question: Once the minimum is popped, how do you know what it was before?
   concept: >-
-    Elements under the top never change, so neither does the minimum among them. A second stack can
-    log each new low, and undoing its latest entry restores the previous low without any search.
+    Elements below the top never change, so neither does their minimum. A second stack records each
+    new minimum, and popping it restores the previous one without a search. For n stored values it
+    holds at most n entries.
   steps:
-    - Keep a history of lows beside the main stack.
-    - Log a pushed value if it matches or undercuts the latest low.
-    - Erase the latest low when that same value is popped.
-    - Answer minimum queries from the end of the history.
+    - Keep a stack of minimums beside the main stack.
+    - Push a value there too if it is at most the current minimum.
+    - Pop the current minimum when that same value is popped.
+    - Read the minimum from the top of the second stack.
   timeComplexity: O(1)
   spaceComplexity: O(n)
 tests:

@@ -1,9 +1,12 @@
 statement: >-
-  Place `n` queens (1 to 8) on an `n` by `n` board so that no two share a row, column or diagonal.
-  Return all such boards, drawing each row with `Q` for its queen and `.` elsewhere.
+  Place `n` queens on an `n` by `n` board so that no two share a row, column or diagonal, for `n`
+  from 1 to 8. Return all solutions in any order. A board is a list of row strings, with `Q` for a
+  queen and `.` for an empty square.
 code: |
   List<List<String>> boards;
   String[] rows;
+  // Occupied columns, diagonals and
+  // anti-diagonals.
   boolean[] cols, diags, antis;
 
   List<List<String>> solveNQueens(int n) {
@@ -40,19 +43,23 @@ code: |
 blanks:
   - id: b1
     answer: '2 * n - 1'
-    explanation: A diagonal starts at every square of two adjoining edges, which share their corner.
+    explanation: >-
+      `row + col` ranges from 0 to `2 * (n - 1)` inclusive, so the arrays need one more entry than
+      that maximum.
   - id: b2
     answer: 'row == n'
-    explanation: Getting past the bottom row proves that all the queens found safe squares.
+    explanation: Row `n - 1` still needs its queen, so the board is complete only one row later.
   - id: b3
     answer: 'row - col + n - 1'
-    explanation: The signed difference identifies a diagonal, and the offset makes it a valid index.
+    explanation: >-
+      The signed difference identifies a diagonal, and the offset makes it non-negative; the
+      absolute value would merge two diagonals.
   - id: b4
     answer: '!diags[d] && !antis[a]'
-    explanation: An attack along either slant is enough to spoil a square.
+    explanation: A queen on either diagonal attacks the square, so both must be free.
   - id: b5
     answer: 'row + 1'
-    explanation: This row has its queen, so the search descends to the one below.
+    explanation: This row has its queen, so the recursion continues with the next row.
 distractors:
   - '2 * (n - 1)'
   - 'row == n - 1'
@@ -62,13 +69,14 @@ distractors:
 approach:
   question: What do the coordinates of all squares on one diagonal have in common?
   concept: >-
-    Coordinates keep a constant difference along a diagonal and a constant sum along an
-    anti-diagonal. With a flag for each of those lines and each column, safety takes three lookups.
+    Row minus column is constant along a diagonal, and row plus column is constant along an
+    anti-diagonal. With a flag for each of those and for each column, checking a square takes three
+    lookups.
   steps:
-    - Work down the board, one queen to a row.
-    - On an unattacked square, claim its three lines and go deeper.
-    - Free those lines on the way back.
-    - Each time the rows run out, keep the drawing.
+    - Place one queen per row, from top to bottom.
+    - On a safe square, mark its column and both diagonals, then recurse.
+    - Clear those marks when backtracking.
+    - Record the board when every row has a queen.
   timeComplexity: O(n · n!)
   spaceComplexity: O(n²)
 judge:

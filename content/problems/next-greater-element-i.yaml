@@ -1,6 +1,7 @@
 statement: >-
-  Each value of `nums1` also appears in `nums2`, which has no duplicates. For each one, report the
-  first larger number to its right in `nums2`, using `-1` where none follows.
+  `nums2` has no duplicates and contains every value of `nums1`. For each value of `nums1`, in
+  order, find it in `nums2` and return the first greater element to its right, or `-1` if there is
+  none.
 code: |
   int[] nextGreaterElement(
       int[] nums1, int[] nums2) {
@@ -27,35 +28,36 @@ code: |
 blanks:
   - id: b1
     answer: 'stack.peek() < num'
-    explanation: The current number settles exactly those waiting values that are below it.
+    explanation: >-
+      `num` is the next greater element of exactly those stacked values that are smaller than it.
   - id: b2
     answer: 'next.put(top, num)'
-    explanation: The popped value is the key, since it is the one that a query will ask about.
+    explanation: >-
+      The map goes from a value to its next greater element, so the popped value is the key.
   - id: b3
     answer: 'stack.push(num)'
-    explanation: >-
-      Going on top, above only larger values, keeps the waiting numbers in decreasing order.
+    explanation: Pushing on top keeps the stack decreasing; `addLast` would insert at the bottom.
   - id: b4
     answer: 'nums1[i]'
-    explanation: The result follows the order of the queries, not the order of the scanned array.
+    explanation: The result has one entry for each value of `nums1`, in that array's order.
 distractors:
   - 'stack.peek() > num'
   - 'next.put(num, top)'
   - 'stack.addLast(num)'
   - 'nums2[i]'
 approach:
-  question: Which earlier numbers are still waiting for something larger?
+  question: Which earlier numbers do not have a next greater element yet?
   concept: >-
-    Numbers without a larger successor yet always form a decreasing run, because a bigger one would
-    have settled the smaller ones before it. Kept on a stack, they are resolved from the top, and
-    each is stacked and unstacked at most once.
+    Values with no greater element yet are always in decreasing order, so they form a monotonic
+    stack. Each of the n values of the second array is pushed once and popped at most once, and each
+    of the m values of the first takes one lookup.
   steps:
-    - Sweep the second array from its start.
-    - Unstack every smaller number, noting the current one as its successor.
-    - Let the current number wait in turn.
-    - Look up each query in the notes, with minus one as the fallback.
+    - Scan the second array from left to right.
+    - Pop every smaller value and map it to the current one.
+    - Push the current value.
+    - Look up each value of the first array in the map, defaulting to -1.
   timeComplexity: O(m + n)
-  spaceComplexity: O(m + n)
+  spaceComplexity: O(n)
 tests:
   - input: { nums1: [2, 7, 5], nums2: [5, 2, 3, 7] }
     expected: [3, -1, 7]

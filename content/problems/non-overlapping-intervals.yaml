@@ -1,7 +1,7 @@
 statement: >-
-  Delete as few `[start, end]` intervals as possible so that the rest do not overlap, and return the
-  number deleted. Merely touching is fine. Each start is below its end, and coordinates can be
-  negative.
+  Return the minimum number of `[start, end]` intervals to remove so that the rest do not overlap.
+  Intervals that only share an endpoint do not overlap. Each start is less than its end, and both
+  can be negative.
 code: |
   int eraseOverlapIntervals(
       int[][] intervals) {
@@ -20,19 +20,22 @@ code: |
 blanks:
   - id: b1
     answer: 'a[1], b[1]'
-    explanation: An early start says little, as one long interval can block many, but an early end always frees room.
+    explanation: >-
+      Sorting by end keeps the interval that leaves the most room; the earliest start may belong to
+      one that overlaps many.
   - id: b2
     answer: 'Integer.MIN_VALUE'
-    explanation: Nothing is occupied yet, not even the negative part of the number line.
+    explanation: >-
+      The first interval must always be kept and counted, even when its start is negative.
   - id: b3
     answer: 'interval[0] >= lastEnd'
-    explanation: Equality passes because two intervals are allowed to touch.
+    explanation: An interval may start exactly where the last kept one ends, so equality passes.
   - id: b4
     answer: 'interval[1]'
-    explanation: Accepting an interval occupies the line up to its right endpoint.
+    explanation: The next kept interval must not start before this one ends, so store the end.
   - id: b5
     answer: 'intervals.length - kept'
-    explanation: The loop counted survivors, while the question asks about the others.
+    explanation: The loop counts the intervals that are kept, and the result is the number removed.
 distractors:
   - 'a[0], b[0]'
   - '0'
@@ -40,14 +43,15 @@ distractors:
   - 'interval[0] > lastEnd'
   - 'interval[0]'
 approach:
-  question: Of two intervals that clash, which one leaves more room for the rest?
+  question: Of two intervals that overlap, which one leaves more room for the rest?
   concept: >-
-    Deleting the fewest is the same as keeping the most. Any valid selection stays valid if its first
-    interval is replaced by the one that finishes soonest, so that greedy choice is always safe.
+    Removing the fewest of the n intervals is the same as keeping the most. Any valid selection
+    stays valid if its first interval is replaced by the one that ends earliest, so that greedy
+    choice is always safe.
   steps:
-    - Rank the intervals by where they finish.
-    - Accept each one that stays clear of the last accepted.
-    - Subtract the number accepted from the total.
+    - Sort the intervals by end.
+    - Keep each one that does not overlap the last one kept.
+    - Subtract the number kept from the total.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  Check whether a linked list of one or more nodes spells the same values forward and backward. You
-  may rewire the nodes, but not copy them into another structure.
+  Return whether the non-empty singly linked list at `head` is a palindrome: its values read the
+  same forward and backward. Use constant extra space; you may modify the links. Each `ListNode` has
+  `val` and `next`, and examples list the values from head to tail.
 code: |
   boolean isPalindrome(ListNode head) {
     ListNode slow = head, fast = head;
@@ -34,13 +35,17 @@ code: |
 blanks:
   - id: b1
     answer: 'reverseList(slow)'
-    explanation: Flipping from the midpoint exposes the last node while the first half keeps its direction.
+    explanation: >-
+      `slow` stops at the middle, so this reverses only the second half and returns the original
+      last node.
   - id: b2
     answer: 'back != null'
-    explanation: The flipped half is never the longer walk, and each of its nodes needs checking.
+    explanation: >-
+      Every node of the reversed half must be compared, including its last, and at even length the
+      two pointers never meet.
   - id: b3
     answer: 'front.val != back.val'
-    explanation: Mirrored positions are separate objects; it is their contents that have to agree.
+    explanation: Mirrored nodes are different objects, so compare their values, not the references.
 distractors:
   - 'reverseList(head)'
   - 'reverseList(fast)'
@@ -49,13 +54,13 @@ distractors:
 approach:
   question: The links only lead forward, so how could you read the second half from its end?
   concept: >-
-    A palindrome's second half is its first half backward. Reversing that half in place turns a
-    question of symmetry into a comparison of two ordinary lists.
+    A palindrome's second half is its first half in reverse. Reversing the second half of the n
+    nodes in place lets you compare the two halves node by node.
   steps:
-    - Locate the midpoint with a slow and a fast pointer.
-    - Flip the links from there to the end.
-    - Walk inward from both ends together.
-    - Accept the list unless some pair disagrees.
+    - Find the middle with a slow and a fast pointer.
+    - Reverse the list from there to the end.
+    - Traverse both halves together.
+    - Return false at the first mismatch, and true otherwise.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

@@ -1,6 +1,6 @@
 statement: >-
-  Cut the non-empty lowercase word `s` into pieces that each read the same in both directions. Give
-  all the possible cuttings, with the pieces of each in their original sequence.
+  Split the non-empty lowercase string `s` into consecutive substrings so that each is a palindrome:
+  it reads the same forward and backward. Return all such partitions, in any order.
 code: |
   List<List<String>> partition(String s) {
     List<List<String>> result =
@@ -42,33 +42,36 @@ code: |
 blanks:
   - id: b1
     answer: 'start == n'
-    explanation: A cutting is complete only after the last letter has been assigned to a piece.
+    explanation: A partition is complete only when `start` has moved past the last character.
   - id: b2
     answer: 'start, i + 1'
-    explanation: Java's `substring` excludes its second index, yet the letter at `i` belongs to the piece.
+    explanation: >-
+      `substring` excludes its end index, and the character at `i` is part of the palindrome.
   - id: b3
     answer: 'i + 1'
-    explanation: However long this piece was, the following one begins right behind it.
+    explanation: >-
+      This substring ends at `i`, whatever its length, so the next one starts at the following
+      index.
   - id: b4
     answer: 'left < right'
-    explanation: In a piece of even length the indices cross without ever being equal.
+    explanation: In a substring of even length the indices cross without ever being equal.
 distractors:
   - 'start == n - 1'
   - 'start, i'
   - 'start + 1'
   - 'left != right'
 approach:
-  question: Suppose the first piece is chosen; what is left to solve?
+  question: Once the first substring is chosen, what is left to solve?
   concept: >-
-    Every valid cutting is a palindromic prefix followed by a valid cutting of the suffix. Testing
-    the prefix before recursing discards a bad cut together with everything that would have come
-    after it.
+    Every valid partition is a palindromic prefix followed by a valid partition of the suffix.
+    Testing the prefix before recursing prunes invalid branches. With n characters there are fewer
+    than 2^n partitions, each built in linear time.
   steps:
-    - Consider each prefix of the uncut letters.
-    - Where it is a palindrome, set it aside and cut up the suffix.
-    - Put it back before trying a longer prefix.
-    - Output the pieces whenever no letters remain.
-  timeComplexity: O(n · 2ⁿ)
+    - Try each prefix of the remaining characters.
+    - If it is a palindrome, add it to the path and partition the suffix.
+    - Remove it before trying a longer prefix.
+    - Record the path when no characters remain.
+  timeComplexity: O(n · 2^n)
   spaceComplexity: O(n)
 judge:
   comparator: unordered

@@ -1,6 +1,6 @@
 statement: >-
-  The integers in `nums` are all different, and there is at least one. Build every possible ordering
-  of them. It does not matter which ordering is listed first.
+  `nums` holds one or more distinct integers. Return all of its permutations, in any order. A
+  permutation is an arrangement that uses every element exactly once.
 code: |
   List<List<Integer>> permute(
       int[] nums) {
@@ -34,16 +34,21 @@ code: |
 blanks:
   - id: b1
     answer: 'path.size() == n'
-    explanation: Unlike a subset, an ordering has to contain every element.
+    explanation: A permutation is complete only when it contains all `n` elements.
   - id: b2
     answer: '!used[i]'
-    explanation: Any element qualifies for this position unless an earlier position holds it.
+    explanation: >-
+      `used` records which indices are in the path, whereas `path` holds the values.
   - id: b3
     answer: 'used[i] = true'
-    explanation: Flagging the index hides this element from the deeper calls.
+    explanation: >-
+      `used` is indexed by position, not by value, and marking `i` makes deeper calls skip this
+      element.
   - id: b4
     answer: 'used[i] = false'
-    explanation: This call releases its own element and leaves the flags of its callers alone.
+    explanation: >-
+      Backtracking clears only this element's flag, because the callers' elements are still in the
+      path.
 distractors:
   - 'path.size() == n - 1'
   - '!path.contains(i)'
@@ -52,13 +57,14 @@ distractors:
 approach:
   question: With some positions filled, what are your options for the next one?
   concept: >-
-    The first position has n options, the second one fewer, and so on. Those choices form a tree with
-    one ordering at each leaf, and a depth-first walk can reuse a single list for all of them.
+    With n elements, the first position has n options, the second one fewer, and so on. Those
+    choices form a tree with one permutation at each of its n! leaves, and backtracking reuses a
+    single list for all of them.
   steps:
-    - Pick an element that is still free and reserve it.
+    - Choose an unused element, mark it and add it to the path.
     - Fill the remaining positions recursively.
-    - Copy the arrangement out once it is full.
-    - Cancel the reservation so that another element gets the position.
+    - Record a copy of the path once it is full.
+    - Remove and unmark the element before trying the next one.
   timeComplexity: O(n · n!)
   spaceComplexity: O(n)
 judge:

@@ -1,6 +1,7 @@
 statement: >-
-  `nums` is sorted and has at least one element. Pack one copy of each value into the front of the
-  array, in order, and return how many you kept. Results are shown as that kept prefix.
+  `nums` is sorted and not empty. Remove its duplicates **in place**: move one copy of each value to
+  the front, in order, and return the number of distinct values. Examples show the prefix of that
+  length instead of the number.
 code: |
   int removeDuplicates(int[] nums) {
     int size = 1;
@@ -16,13 +17,16 @@ code: |
 blanks:
   - id: b1
     answer: 'nums[size - 1]'
-    explanation: Since `size` is a count, the newest kept value sits one index below it.
+    explanation: >-
+      `size` is a count, so the last kept value is at the index just below it.
   - id: b2
     answer: 'nums[i] != lastKept'
-    explanation: In sorted data, differing from the latest kept value means differing from all of them.
+    explanation: >-
+      In a sorted array, a value that differs from the last kept value differs from all the kept
+      values.
   - id: b3
     answer: 'nums[size] = nums[i]'
-    explanation: The fresh value is copied back into the first cell beyond the prefix.
+    explanation: The new value is copied to index `size`, the first position after the kept prefix.
 distractors:
   - 'nums[size]'
   - 'nums[i] == lastKept'
@@ -31,13 +35,14 @@ distractors:
 approach:
   question: Do you have to delete anything, or is overwriting enough?
   concept: >-
-    Sorting has already gathered equal values into runs. A reading index can race ahead through
-    them while a slower writing index collects one value per run in cells that were read earlier.
+    In a sorted array, equal values are adjacent. A read index scans the n elements while a write
+    index copies the first of each value forward. The write index never passes the read index, so no
+    unread value is lost.
   steps:
-    - Let the first element stand as the prefix.
+    - Keep the first element as the prefix.
     - Compare each later element with the end of the prefix.
-    - Grow the prefix by the ones that differ.
-    - Its length is the result.
+    - Append it to the prefix if it differs.
+    - Return the length of the prefix.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 judge:

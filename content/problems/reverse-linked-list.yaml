@@ -1,6 +1,7 @@
 statement: >-
-  Make the singly linked list at `head` run in the opposite direction by changing its links, then
-  return its new first node. An empty list stays empty.
+  Reverse the singly linked list that starts at `head` and return its new head. A `ListNode` has a
+  value `val` and a reference `next`, which is `null` in the last node. An empty list is `null`.
+  Examples show a list as its values in order.
 code: |
   ListNode reverseList(ListNode head) {
     ListNode previous = null;
@@ -16,16 +17,20 @@ code: |
 blanks:
   - id: b1
     answer: 'current != null'
-    explanation: Even the final node has a link to turn around.
+    explanation: >-
+      The last node's link must be reversed too, and an empty list has no node to read `next` from.
   - id: b2
     answer: 'current.next = previous'
-    explanation: This is the reversal itself, and it has to happen before either reference moves on.
+    explanation: This reverses the link, and it has to happen before either reference advances.
   - id: b3
     answer: 'previous = current'
-    explanation: The node just turned is now the front of the reversed part.
+    explanation: >-
+      The node just relinked is now the head of the reversed part, so save it before `current`
+      advances.
   - id: b4
     answer: 'current = next'
-    explanation: With the forward link overwritten, the saved reference is the only way to the remaining nodes.
+    explanation: >-
+      `current.next` now points backward, so only the saved reference leads to the remaining nodes.
 distractors:
   - 'current.next != null'
   - 'next.next = current'
@@ -33,13 +38,13 @@ distractors:
 approach:
   question: What do you lose at the moment you point a node backward?
   concept: >-
-    Picture two lists, one already reversed and one untouched. Each round moves the front node of
-    the untouched list onto the front of the reversed one, after saving the way to the rest.
+    At any time there are two lists: the reversed part and the unprocessed part. Each iteration
+    moves one of the n nodes from the head of the unprocessed part to the head of the reversed part.
   steps:
-    - Save the successor of the node you are on.
-    - Aim the node at the one behind it.
-    - Shift both references one node along.
-    - Hand back the last node you turned.
+    - Save the successor of the current node.
+    - Point the current node at the previous one.
+    - Advance both references by one node.
+    - Return the last node processed.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

@@ -1,6 +1,7 @@
 statement: >-
-  Take the list `k` nodes at a time and reverse each group by relinking, not by exchanging values.
-  A final group with fewer than `k` nodes keeps its order. `k` is at least 1.
+  Reverse each group of `k` consecutive nodes of a linked list, and return the new head. A final
+  group with fewer than `k` nodes keeps its order, and `k` is at least 1. Change only the `next` of
+  a `ListNode`, never its `val`. Examples give the node values in list order.
 code: |
   ListNode reverseKGroup(
       ListNode head, int k) {
@@ -32,19 +33,23 @@ code: |
 blanks:
   - id: b1
     answer: 'i < k'
-    explanation: From the node ahead of a group, exactly `k` hops arrive at its final member.
+    explanation: >-
+      `last` starts on the node before the group, so exactly `k` steps reach the group's last node.
   - id: b2
     answer: 'last == null'
-    explanation: Only falling off the list shows a short group; one that ends on the tail is complete.
+    explanation: >-
+      Only stepping past the tail means that the group is short; a group that ends on the tail is
+      complete.
   - id: b3
     answer: 'node != after'
-    explanation: Stopping at the first outsider ensures that all members of the group get relinked.
+    explanation: Stopping at the node after the group ensures that `last` is relinked too.
   - id: b4
     answer: 'before.next = last'
-    explanation: The earlier part of the list must now enter the group through what used to be its end.
+    explanation: >-
+      After the reversal `last` is the head of the group, so the preceding node must point to it.
   - id: b5
     answer: 'before = first'
-    explanation: Having moved to the rear, the group's old leader directly precedes the next group.
+    explanation: After the reversal `first` is the tail of the group, so it precedes the next group.
 distractors:
   - 'i <= k'
   - 'last.next == null'
@@ -52,17 +57,17 @@ distractors:
   - 'before.next = first'
   - 'before = last'
 approach:
-  question: After a group is turned around, which two links tie it to its neighbors?
+  question: After a group is reversed, which two links connect it to the rest of the list?
   concept: >-
-    Each group is a small list reversal with a connection on either side. Pointing its first node at
-    whatever follows the group takes care of the outgoing link, and holding on to the preceding node
-    lets you repair the incoming one.
+    Each group is an ordinary list reversal with one link on either side. Pointing its first node at
+    the node after the group sets the outgoing link, and a reference to the preceding node lets you
+    set the incoming one. Each of the n nodes is visited at most twice.
   steps:
-    - Look ahead for a full group, and finish if there is none.
-    - Mark both of its ends and the node beyond it.
-    - Turn its links around so that they lead to that outside node.
-    - Connect the preceding node to the new front.
-    - Resume from the group's new rear.
+    - Look ahead for a full group, and return if there is none.
+    - Save its first node, its last node and the node after it.
+    - Reverse the group so that it ends at that following node.
+    - Link the preceding node to the group's new head.
+    - Continue from the group's new tail.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

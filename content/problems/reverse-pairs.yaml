@@ -1,6 +1,6 @@
 statement: >-
-  Count the pairs in `nums` whose earlier element is **more than twice** the later one. Elements
-  span the whole `int` range, and there are at most 50,000 of them. Reordering the array is allowed.
+  Count the index pairs `i < j` for which `nums[i]` is **more than twice** `nums[j]`. Elements can
+  be any `int`, and there are at most 50,000 of them. You may reorder the array.
 code: |
   int reversePairs(int[] nums) {
     int n = nums.length;
@@ -45,16 +45,20 @@ blanks:
     explanation: Two elements can already form a pair, so only shorter arrays end the recursion.
   - id: b2
     answer: 'left[i] > 2L * right[j]'
-    explanation: Doubling in `long` arithmetic keeps a huge value from wrapping around to the opposite sign.
+    explanation: Doubling an `int` can overflow, and `2L` makes the multiplication use `long`.
   - id: b3
     answer: 'count += j'
-    explanation: All the right-half values passed so far pair with this element, including those passed for smaller ones.
+    explanation: >-
+      The first `j` elements of `right` all pair with `left[i]`, including those found for earlier,
+      smaller elements.
   - id: b4
     answer: 'j == right.length'
-    explanation: An exhausted right half leaves the left half as the only source.
+    explanation: >-
+      When `right` is exhausted, take from `left`; checking this first keeps `right[j]` in bounds.
   - id: b5
     answer: 'left[i] <= right[j]'
-    explanation: The caller relies on plain ascending order, so doubling plays no part in the merge.
+    explanation: >-
+      The merge must produce ascending order, so it takes the smaller element, with no doubling.
 distractors:
   - 'n <= 2'
   - 'left[i] > 2 * right[j]'
@@ -64,14 +68,14 @@ distractors:
 approach:
   question: How quickly could you count the pairs that cross the middle if both halves were sorted?
   concept: >-
-    Sorting within a half does not change which pairs cross between the halves. With both in order,
-    a bigger left value inherits every partner of a smaller one, so one forward sweep counts them
-    all. Merge sort supplies the sorted halves at every level.
+    Sorting within a half does not change which pairs cross between the halves. A larger left value
+    pairs with every right value that a smaller one does, so two pointers count those pairs in
+    linear time. Merge sort supplies the sorted halves, in log n levels for n elements.
   steps:
     - Split the array, then count and sort each half recursively.
-    - For each left value, advance through the right values that are under half of it.
-    - Credit that value with everything passed.
-    - Merge the halves for the level above.
+    - For each left value, advance past the right values that are less than half of it.
+    - Add the number of right values passed so far.
+    - Merge the halves in sorted order.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

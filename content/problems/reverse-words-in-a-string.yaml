@@ -1,7 +1,7 @@
 statement: >-
-  Rewrite `s` with its words in the opposite order, joined by single spaces. A word is any run of
-  non-space characters, and `s` has at least one. Extra spaces before, between or after the words
-  must disappear.
+  Return the words of `s` in reverse order, separated by single spaces. A word is a maximal sequence
+  of non-space characters, and `s` has at least one. `s` may have leading, trailing or repeated
+  spaces, but the result must not.
 code: |
   String reverseWords(String s) {
     StringBuilder result =
@@ -28,19 +28,20 @@ blanks:
   - id: b1
     answer: 's.charAt(start - 1)'
     explanation: >-
-      Looking one character back lets `start` halt on the first letter of the word instead of on the
-      space.
+      `start` begins at the exclusive end of the word, so the next character to check is the one
+      before it.
   - id: b2
     answer: 'start < end'
-    explanation: Surplus spaces produce slices of length zero, and those are not words.
+    explanation: Extra spaces produce empty ranges, and those are not words.
   - id: b3
     answer: 'result.length() > 0'
     explanation: >-
-      A separator is due only when an earlier word has been written, whatever spaces the input ended
-      with.
+      A separator is needed only after a word has been appended, even if the input has trailing
+      spaces.
   - id: b4
     answer: 'end = start - 1'
-    explanation: Hopping over the space that stopped the scan guarantees progress on every round.
+    explanation: >-
+      Skip the space that stopped the scan, or the next iteration stops at the same space forever.
 distractors:
   - 's.charAt(start)'
   - 'start <= end'
@@ -48,16 +49,16 @@ distractors:
   - 'start > 0'
   - 'end = start'
 approach:
-  question: In which direction should you read so that the words turn up in output order?
+  question: In which direction should you scan to find the words in output order?
   concept: >-
-    Scanning from the back meets the last word first, so each word can be copied out the moment its
-    beginning is found. Writing your own separators, rather than copying the original ones, takes
-    care of irregular spacing.
+    Scanning the n characters from the end finds the last word first, so each word can be appended
+    as soon as its start is found. Adding your own separators, rather than copying the original
+    ones, handles irregular spacing.
   steps:
-    - Place a marker at the end of the text.
-    - Walk a second marker backward to the nearest space.
-    - Copy any letters between the two, preceded by a space unless they open the output.
-    - Resume on the far side of that space.
+    - Start with an index at the end of the string.
+    - Move a second index backward to the nearest space.
+    - Append any characters between the two, after a space unless the result is empty.
+    - Continue just before that space.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 tests:

@@ -1,6 +1,6 @@
 statement: >-
-  A square `matrix` stores the pixels of an image. Turn the image a quarter turn **clockwise** by
-  moving values inside the matrix itself, with no second grid.
+  The `n` by `n` array `matrix` stores an image, one inner array per row. Rotate the image 90
+  degrees **clockwise**, in place, without allocating a second matrix.
 code: |
   void rotate(int[][] matrix) {
     int n = matrix.length;
@@ -23,16 +23,22 @@ code: |
 blanks:
   - id: b1
     answer: 'i + 1'
-    explanation: Staying above the diagonal swaps each pair once, whereas a full row would swap it back again.
+    explanation: >-
+      Staying above the diagonal swaps each pair once, whereas a full row would swap it back again.
   - id: b2
     answer: 'matrix[j][i] = saved'
-    explanation: The overwritten pixel lands in the cell with its row and column exchanged.
+    explanation: >-
+      `matrix[i][j]` was just overwritten, so its saved value goes to the transposed position to
+      complete the swap.
   - id: b3
     answer: 'j < n / 2'
-    explanation: Each swap settles two pixels, so the row is reversed by the time you reach its middle.
+    explanation: >-
+      Each swap moves two elements, so stop before the midpoint; one more iteration would undo a
+      swap when `n` is even.
   - id: b4
     answer: 'n - 1 - j'
-    explanation: This column is as far from the right edge as `j` is from the left.
+    explanation: >-
+      The last index is `n - 1`, and the mirror of column `j` lies `j` positions before it.
 distractors:
   - '0'
   - 'matrix[i][j] = saved'
@@ -41,12 +47,12 @@ distractors:
 approach:
   question: Can two simple reflections add up to one rotation?
   concept: >-
-    A clockwise turn makes the top row the rightmost column. Transposing makes it the leftmost
-    column, and a horizontal flip then carries it across. Both reflections consist of plain swaps.
+    A clockwise rotation makes the top row the rightmost column. Transposing makes it the leftmost
+    column, and reversing each row then moves it to the right. Both operations need only swaps.
   steps:
     - Visit every cell above the main diagonal.
-    - Trade it with its reflection below the diagonal.
-    - Then reverse each row from the edges inward.
+    - Swap it with its reflection below the diagonal.
+    - Then reverse each row from the ends inward.
   timeComplexity: O(n²)
   spaceComplexity: O(1)
 judge:

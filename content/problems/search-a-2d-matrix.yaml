@@ -1,6 +1,7 @@
 statement: >-
-  Read row by row, the values of the non-empty `matrix` never decrease. Decide in logarithmic time
-  whether `target` is one of them.
+  `matrix` has `m` rows and `n` columns, each from 1 to 1,000. Every row is sorted ascending, and no
+  row starts with a value smaller than the end of the previous row. Return whether it contains
+  `target`, in logarithmic time.
 code: |
   boolean searchMatrix(
       int[][] matrix, int target) {
@@ -26,7 +27,8 @@ code: |
 blanks:
   - id: b1
     answer: 'rows * cols - 1'
-    explanation: Numbering the cells from zero gives the bottom right corner this index.
+    explanation: >-
+      `high` is inclusive, and the last index is one less than the number of cells.
   - id: b2
     answer: 'low <= high'
     explanation: A range narrowed to a single cell may still hold the target.
@@ -35,10 +37,12 @@ blanks:
     explanation: Dividing by the row width counts the complete rows that come before this cell.
   - id: b4
     answer: 'mid % cols'
-    explanation: What those complete rows leave over is the offset within the next one.
+    explanation: The remainder after dividing by the row width is the offset within the row.
   - id: b5
     answer: 'value < target'
-    explanation: A probe that falls short rules out itself and every cell before it.
+    explanation: >-
+      If the middle value is too small, so is every value before it, and the search continues to the
+      right.
 distractors:
   - 'rows * cols'
   - 'low < high'
@@ -48,13 +52,14 @@ distractors:
 approach:
   question: What would you have if the rows were laid end to end?
   concept: >-
-    The grid is one sorted array cut into equal pieces. Binary search can run over that imaginary
-    array directly, since a quotient and a remainder locate any of its cells in the grid.
+    Read row by row, the matrix is one sorted array. Binary search can run over the indices of that
+    array without building it, since a quotient and a remainder convert an index to a row and a
+    column.
   steps:
-    - Number the cells in reading order.
-    - Convert the middle number of the range to a row and a column.
-    - Compare that cell with the target and drop the impossible half.
-    - Give up when the range is empty.
+    - Index the cells in row-major order.
+    - Convert the middle index of the range to a row and a column.
+    - Compare that cell with the target and discard the half that cannot contain it.
+    - Return false when the range is empty.
   timeComplexity: O(log(m · n))
   spaceComplexity: O(1)
 tests:

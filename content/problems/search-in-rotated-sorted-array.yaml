@@ -1,7 +1,7 @@
 statement: >-
-  An ascending array of **distinct** integers was rotated: some of its leading elements, possibly
-  none, moved to the back. Locate `target` in the resulting `nums` in logarithmic time, and give its
-  index or `-1` when it is absent.
+  `nums` is an ascending array of `n` **distinct** integers that was rotated: some of its leading
+  elements, possibly none, were moved to the back in order. Return the index of `target`, or `-1` if
+  it is absent, in logarithmic time.
 code: |
   int search(int[] nums, int target) {
     int low = 0;
@@ -39,11 +39,12 @@ blanks:
   - id: b3
     answer: 'nums[low] <= target'
     explanation: >-
-      A sorted left half can hold the target only if the target is at least its first value.
+      A sorted left half can contain the target only if the target is at least its first value,
+      which it may equal.
   - id: b4
     answer: 'target <= nums[high]'
     explanation: >-
-      When the right half is the sorted one, its last value is the largest target it could contain.
+      In a sorted right half, the last value is the largest, and the target may be equal to it.
 distractors:
   - 'low < high'
   - 'nums[low] < nums[mid]'
@@ -51,16 +52,16 @@ distractors:
   - 'target < nums[high]'
   - 'nums[low] <= nums[high]'
 approach:
-  question: After you split the range in two, which half can you still trust to be sorted?
+  question: After you split the range in two, which half is guaranteed to be sorted?
   concept: >-
-    Rotation creates at most one drop in the values, and that drop cannot be in both halves. The two
-    ends of the sorted half tell you for certain whether the target belongs inside it, so half the
-    range goes on every round.
+    The rotation point can be in only one half of the range, so the other half is sorted. The two
+    ends of the sorted half tell you whether the target can be inside it, so each iteration discards
+    half the range.
   steps:
-    - Probe the middle and stop on a hit.
-    - Compare the first and middle values to learn which half is in order.
-    - Keep that half when the target fits between its ends, and the opposite half when it does not.
-    - An exhausted range means the target is missing.
+    - Return the middle index if it holds the target.
+    - Compare the first and middle values to find which half is sorted.
+    - Keep that half if the target lies between its ends, and the other half if not.
+    - An empty range means that the target is absent.
   timeComplexity: O(log n)
   spaceComplexity: O(1)
 tests:

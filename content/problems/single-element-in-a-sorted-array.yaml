@@ -1,6 +1,6 @@
 statement: >-
-  In the sorted array `nums`, every value occurs exactly twice, apart from one that occurs only
-  once. Find that unpaired value in **O(log n)** time and constant space.
+  In the sorted array `nums` of length `n`, every value occurs exactly twice, except one that occurs
+  once. Return that single value in **O(log n)** time and constant space.
 code: |
   int singleNonDuplicate(int[] nums) {
     int left = 0;
@@ -23,23 +23,25 @@ blanks:
   - id: b1
     answer: 'left < right'
     explanation: >-
-      A range of one cell is already the result, and probing it could read past the end of the
-      array.
+      A range of one element is already the result, and another iteration could read out of bounds
+      or loop forever.
   - id: b2
     answer: 'mid % 2 == 1'
     explanation: >-
-      Stepping back from an odd index lands on an even one, where an undisturbed pair would begin.
+      Decrementing an odd index makes it even, and pairs before the single value start at even
+      indices.
   - id: b3
     answer: 'nums[mid + 1]'
     explanation: >-
-      Until the unpaired value shifts things, the twin of an even index sits directly after it.
+      `mid` is even, so before the single value its duplicate is the next element.
   - id: b4
     answer: 'left = mid + 2'
-    explanation: An intact pair clears everything up to and including both of its cells.
+    explanation: >-
+      An equal pair at `mid` means that the single value comes later, so skip both elements of the
+      pair.
   - id: b5
     answer: 'right = mid'
-    explanation: >-
-      A broken pair may be broken by `mid` itself, so that index has to stay in the range.
+    explanation: The single value may be at `mid` itself, so that index has to stay in the range.
 distractors:
   - 'left <= right'
   - 'mid % 2 == 0'
@@ -47,17 +49,17 @@ distractors:
   - 'left = mid'
   - 'right = mid - 2'
 approach:
-  question: What changes about the positions of the pairs once you pass the unpaired value?
+  question: What changes about the indices of the pairs after the single value?
   concept: >-
-    Pairs ahead of the unpaired value begin at even indices, while those behind it begin at odd
-    ones. One look at an even index therefore tells you which side you are on, and that is all a
-    binary search needs.
+    Pairs before the single value start at even indices, and pairs after it start at odd ones.
+    Checking one even index therefore tells you which side you are on, which is all that binary
+    search needs.
   steps:
     - Take the middle of the range and round it down to an even index.
-    - See whether a pair begins there.
-    - If one does, continue just beyond that pair.
-    - If none does, cut off everything after the middle.
-    - The last cell standing holds the unpaired value.
+    - Check whether a pair starts there.
+    - If so, continue just after that pair.
+    - If not, discard everything after the middle.
+    - Return the one element that remains.
   timeComplexity: O(log n)
   spaceComplexity: O(1)
 tests:

@@ -1,7 +1,6 @@
 statement: >-
-  A window covering `k` consecutive elements slides across `nums`, one step at a time from left to
-  right. List the largest value it shows at each stop. The window is at least 1 wide and never wider
-  than the array.
+  A window of `k` consecutive elements slides across `nums` from left to right, one index at a time.
+  Return the maximum of each window, in order. `k` is between 1 and the length of `nums`.
 code: |
   int[] maxSlidingWindow(
       int[] nums, int k) {
@@ -30,37 +29,39 @@ code: |
 blanks:
   - id: b1
     answer: 'i - k + 1'
-    explanation: >-
-      Index `i` is itself one of the `k` cells, so the window reaches back one less than `k`.
+    explanation: The window includes index `i`, so it starts `k - 1` positions earlier.
   - id: b2
     answer: 'deque.getFirst() < start'
     explanation: The oldest index is at the front, and it expires once the window has moved past it.
   - id: b3
     answer: 'nums[deque.getLast()]'
-    explanation: The incoming value challenges the smallest candidate first, which sits at the back.
+    explanation: The smallest value in the deque is at the back, so that is the one to compare with.
   - id: b4
     answer: 'deque.removeLast()'
-    explanation: A candidate that is both older and smaller than the newcomer can never win again.
+    explanation: >-
+      An element that is both older and smaller than the current one can never be a maximum again.
   - id: b5
     answer: 'start >= 0'
-    explanation: Output begins with the first window that lies fully inside the array.
+    explanation: The first full window starts at index 0, when `i` is `k - 1`.
   - id: b6
     answer: 'nums[deque.getFirst()]'
-    explanation: Candidates never grow from front to back, so the front one is the maximum.
+    explanation: >-
+      The values never increase from the front of the deque to the back, so the front is the
+      maximum.
 distractors:
   - 'i - k'
   - 'deque.getLast() < start'
   - 'deque.removeFirst()'
   - 'i >= k'
 approach:
-  question: Can an element ever be the maximum after a larger one has entered behind it?
+  question: Can an element still be a maximum once a larger one follows it in the window?
   concept: >-
-    A larger, newer element outlasts every smaller one before it, so those can be forgotten. The
-    survivors descend in value and age together: expiry happens at one end of a deque and
-    competition at the other. No index enters or leaves twice.
+    A newer, larger element stays in the window longer than the smaller ones before it, so those can
+    be discarded. What remains is a monotonic deque, whose front is both the oldest and the largest.
+    Each of the n indices is added once and removed at most once.
   steps:
-    - Retire the front index if it has slid out of view.
-    - Trim smaller values off the back.
+    - Remove the front index if it has left the window.
+    - Remove indices of smaller values from the back.
     - Append the current index.
     - Once the window is full, copy the front value to the output.
   timeComplexity: O(n)

@@ -1,22 +1,22 @@
 statement: >-
-  Every element of `nums` is a color code: 0, 1 or 2. Put them in ascending order **in place**, with
-  a single pass and no library sort.
+  Every element of `nums` is a color code: 0, 1 or 2. Sort the array in ascending order **in
+  place**, in a single pass and without a library sort.
 code: |
   void sortColors(int[] nums) {
     int low = 0, mid = 0;
     int high = nums.length - 1;
     while ({{b1}}) {
       if (nums[mid] == 0) {
-        swapCells(nums, {{b2}});
+        swapElements(nums, {{b2}});
       } else if ({{b3}}) {
         mid++;
       } else {
-        swapCells(nums, {{b4}});
+        swapElements(nums, {{b4}});
       }
     }
   }
 
-  void swapCells(
+  void swapElements(
       int[] nums, int i, int j) {
     int saved = nums[i];
     nums[i] = nums[j];
@@ -25,16 +25,19 @@ code: |
 blanks:
   - id: b1
     answer: 'mid <= high'
-    explanation: The cell at `high` has not been examined, so it still needs a turn when the two indices meet.
+    explanation: >-
+      The element at `high` has not been examined, so the loop must also run when the two indices
+      are equal.
   - id: b2
     answer: 'low++, mid++'
-    explanation: What comes back from the front was already examined, which lets both indices advance.
+    explanation: The swap leaves an already examined value at `mid`, so both indices advance.
   - id: b3
     answer: 'nums[mid] == 1'
     explanation: Only a 1 belongs in the middle region and can stay where it is.
   - id: b4
     answer: 'mid, high--'
-    explanation: An unknown color arrives from the back, and `mid` must wait to inspect it.
+    explanation: >-
+      The value swapped in from `high` has not been examined, so `mid` must not advance yet.
 distractors:
   - 'mid < high'
   - 'low++, mid'
@@ -43,14 +46,14 @@ distractors:
 approach:
   question: If the zeros go to the front and the twos to the back, where do the ones end up?
   concept: >-
-    Three indices divide the array into zeros, ones, unexamined cells and twos. Every move takes one
-    cell out of the unexamined region while the other three stay pure. This is the Dutch national
-    flag partition.
+    Three indices divide the array into zeros, ones, unexamined elements and twos. Each iteration
+    shrinks the unexamined region by one, so n elements take n iterations. This is the Dutch
+    national flag partition.
   steps:
-    - Look at the first unexamined cell.
-    - Exchange a zero with the cell just after the known zeros.
-    - Step over a one.
-    - Send a two to the back and inspect its replacement.
+    - Read the first unexamined element.
+    - Swap a zero with the element just after the known zeros.
+    - Leave a one where it is.
+    - Swap a two with the last unexamined element.
     - Stop when nothing is left unexamined.
   timeComplexity: O(n)
   spaceComplexity: O(1)

@@ -1,6 +1,7 @@
 statement: >-
-  Generate all subsets of `nums`, the empty one included, in any order. The array can contain equal
-  values, yet two subsets with the same values in the same quantities count as one.
+  Return all distinct subsets of `nums`, including the empty subset, in any order. `nums` may
+  contain duplicates. Two subsets are the same if they contain the same values the same number of
+  times.
 code: |
   List<List<Integer>> subsetsWithDup(
       int[] nums) {
@@ -34,13 +35,19 @@ blanks:
     explanation: Without a copy, every stored subset would be the same list, and it ends up empty.
   - id: b2
     answer: 'i > start'
-    explanation: A duplicate may follow its twin into the subset, but may not replace it at the same depth.
+    explanation: >-
+      Skip a duplicate only when the equal value was already tried in this loop; the loop's first
+      choice is always allowed.
   - id: b3
     answer: 'i + 1'
-    explanation: Further picks come from beyond the element just taken, wherever this loop began.
+    explanation: >-
+      The next choice comes after the element just added, which is at `i` and not necessarily at
+      `start`.
   - id: b4
     answer: 'path.size() - 1'
-    explanation: Given an `int`, `remove` works by index, and the pick to undo is the final one.
+    explanation: >-
+      Given an `int`, `remove` takes an index, not a value, and the choice to undo is the last
+      element.
 distractors:
   - 'path'
   - 'i > 0'
@@ -49,14 +56,15 @@ distractors:
 approach:
   question: At which point in the search do two branches become identical?
   concept: >-
-    Duplicates arise when equal values are tried for the same position of a subset. Allowing only the
-    first of them at each depth gives every subset a single route through the recursion.
+    Duplicate subsets arise when equal values are tried at the same depth, so backtracking tries
+    only the first of them. For n elements there are up to 2^n subsets, each copied in linear time.
+    The space bound excludes the output.
   steps:
-    - Bring equal values together by sorting.
-    - Snapshot the current selection on entering each call.
-    - Try each later element, except a repeat of the one just tried.
-    - Explore with it included, then take it out again.
-  timeComplexity: O(n · 2ⁿ)
+    - Sort so that equal values are adjacent.
+    - Add a copy of the current subset at the start of each call.
+    - Try each later element, except a duplicate of the one just tried.
+    - Add it, recurse, then remove it.
+  timeComplexity: O(n · 2^n)
   spaceComplexity: O(n)
 judge:
   comparator: unorderedDeep

@@ -1,6 +1,7 @@
 statement: >-
-  Replace each `.` on the 9 by 9 `board` with a digit so that every row, column and 3 by 3 box
-  contains 1 through 9. The puzzle has a unique solution.
+  Fill the 9 by 9 `board` **in place** so that every row, column and 3 by 3 box contains each of the
+  characters `1` to `9` once. A `.` marks an empty cell, and there is exactly one solution. Examples
+  show each row as a string.
 code: |
   void solveSudoku(char[][] board) {
     fillCells(board, 0);
@@ -45,34 +46,42 @@ code: |
 blanks:
   - id: b1
     answer: 'cell == 81'
-    explanation: Number 80 is the bottom right square and may itself be empty, so success lies one beyond it.
+    explanation: >-
+      Cell 80 is the last cell and may itself be empty, so the board is solved only after it.
   - id: b2
     answer: "board[row][col] = '.'"
-    explanation: A failed guess has to look empty again, or later attempts will mistake it for a clue.
+    explanation: >-
+      Backtracking must restore `.`, because the scan treats any other character as a filled cell.
   - id: b3
     answer: 'row / 3 * 3'
-    explanation: Truncating and scaling back up rounds the row down to 0, 3 or 6.
+    explanation: >-
+      Integer division gives the box row, and multiplying by 3 converts it to that box's first row:
+      0, 3 or 6.
   - id: b4
     answer: 'col / 3 * 3'
-    explanation: Each whole box to the left of this one accounts for three columns.
+    explanation: >-
+      The box's first column is `col` rounded down to a multiple of 3; the remainder is only the
+      offset inside the box.
   - id: b5
     answer: 'top + i / 3'
-    explanation: Dropping a row after every third step, while the column cycles, covers all nine squares of the box.
+    explanation: >-
+      The column uses the remainder of `i`, so the row must use the quotient to cover all nine cells
+      of the box.
 distractors: ['cell >= 80', "board[row][col] = '0'", 'row / 3', 'col % 3 * 3', 'top + i % 3']
 approach:
   question: A digit can be legal now and still be wrong, so how do you recover?
   concept: >-
-    Treat each digit as a guess and let the rest of the puzzle judge it. A square with no legal digit
-    sends failure back to the latest guess, which is erased and replaced. For e empty squares, the
-    search is e guesses deep.
+    Backtracking tries a legal digit and solves the rest recursively. When a cell has no legal
+    digit, the most recent choice is undone and the next digit is tried. With k empty cells, the
+    recursion is k levels deep, with at most 9 choices per level.
   steps:
-    - Scan to the next empty square; if there is none, the puzzle is solved.
-    - Write in a digit that its row, column and box lack.
-    - Attempt the rest of the board, stopping at the first success.
-    - Erase the digit after a failure and try a higher one.
-    - Signal a dead end when all nine have failed.
-  timeComplexity: O(9ᵉ)
-  spaceComplexity: O(e)
+    - Find the next empty cell; if there is none, the puzzle is solved.
+    - Write a digit that is not yet in its row, column or box.
+    - Recurse on the rest of the board, stopping at the first success.
+    - After a failure, clear the cell and try the next digit.
+    - Return false when all nine digits have failed.
+  timeComplexity: O(9^k)
+  spaceComplexity: O(k)
 judge:
   resultParameter: board
 tests:

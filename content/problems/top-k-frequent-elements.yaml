@@ -1,6 +1,7 @@
 statement: >-
-  Pick out the `k` values that occur most often in `nums`, listed in any order. The array has at
-  least `k` different values, and there is never a tie for the last spot. Aim for linear time.
+  Return the `k` most frequent values in `nums`, in any order, in linear time. `k` is between 1 and
+  the number of distinct values. The answer is unique: every value in it is strictly more frequent
+  than every value left out.
 code: |
   int[] topKFrequent(int[] nums, int k) {
     int n = nums.length;
@@ -31,17 +32,19 @@ code: |
 blanks:
   - id: b1
     answer: 'Integer::sum'
-    explanation: Each repeat has to add its 1 to the tally already stored for that value.
+    explanation: >-
+      `merge` combines the stored count with 1, so the function must add them.
   - id: b2
     answer: 'i <= n'
     explanation: One value may fill the entire array, so frequency `n` needs a bucket of its own.
   - id: b3
     answer: 'counts.get(num)'
     explanation: >-
-      Filing a value under its frequency is what orders the values without a comparison sort.
+      Using the frequency as the bucket index orders the values without a comparison sort.
   - id: b4
     answer: 'size < k'
-    explanation: The descent ends as soon as the result is full, leaving rarer values untouched.
+    explanation: >-
+      Stop as soon as the result has `k` values, because writing another would be out of bounds.
 distractors:
   - 'Integer::max'
   - 'i < n'
@@ -51,14 +54,14 @@ distractors:
 approach:
   question: How high can a frequency get, and what does that limit let you skip?
   concept: >-
-    No value occurs more often than the array is long, so a frequency can serve directly as a bucket
-    index. Reading the buckets from the far end yields values from commonest to rarest with no
-    sorting at all.
+    In an array of n elements no frequency exceeds n, so a frequency can be used directly as a
+    bucket index. This is bucket sort: reading the buckets from the highest index yields the values
+    from most to least frequent.
   steps:
-    - Tally the occurrences of each value.
-    - Prepare one bucket for every possible tally.
-    - Drop each distinct value into the bucket of its tally.
-    - Empty the buckets from highest to lowest until k values are out.
+    - Count the occurrences of each value.
+    - Create one bucket for every possible frequency.
+    - Add each distinct value to the bucket for its frequency.
+    - Read the buckets from highest to lowest until k values are collected.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 judge:

@@ -1,7 +1,7 @@
 statement: >-
-  `height` describes a landscape of bars, each one unit wide and zero or more tall. Rain fills the dips
-  between them and drains off both ends. Work out how many units of water remain; the amount fits in
-  an `int`.
+  `height` lists the non-negative heights of adjacent bars, each one unit wide. Rain collects
+  between taller bars and drains off both ends. Return the total units of trapped water, which fits
+  in an `int`.
 code: |
   int trap(int[] height) {
     int left = 0;
@@ -28,19 +28,23 @@ code: |
 blanks:
   - id: b1
     answer: 'leftMax < rightMax'
-    explanation: The side with the lower wall has a known water level, whatever stands in the unexplored middle.
+    explanation: >-
+      The smaller of the two maximums sets the water level on its side, whatever the bars in between
+      are.
   - id: b2
     answer: 'leftMax - height[left]'
-    explanation: Water rises to the left wall here, and the bar itself takes up the bottom of that column.
+    explanation: >-
+      The water above the left bar is the level, `leftMax`, minus the height of that same bar.
   - id: b3
     answer: 'left++'
-    explanation: That column is settled, so its pointer steps toward the center.
+    explanation: The left bar has been counted, so the left pointer is the one that moves inward.
   - id: b4
     answer: 'rightMax - height[right]'
-    explanation: Anything above the right wall would spill over it, which caps the depth on this bar.
+    explanation: In this branch `rightMax` is the level, and the bar being counted is the right one.
   - id: b5
     answer: 'right--'
-    explanation: Leaving the bar that was just measured keeps its water from being added again.
+    explanation: >-
+      The right bar has been counted, and moving past it keeps its water from being added again.
 distractors:
   - 'height[left] < leftMax'
   - 'rightMax - height[left]'
@@ -49,14 +53,14 @@ distractors:
 approach:
   question: What decides how high the water stands above a single bar?
   concept: >-
-    The level over a bar is the lower of the tallest walls on its two sides. You do not need the
-    exact height of the taller wall, only proof that it is taller, and scanning from both ends always
-    provides that proof for one side.
+    The water level over a bar is the smaller of the maximum heights to its left and right. The
+    exact value of the larger maximum does not matter. With two pointers, the side with the smaller
+    maximum so far always has a known level, so one pass covers the n bars.
   steps:
-    - Begin at the two outermost bars.
-    - Update the tallest wall met from each direction.
-    - On the side with the lower wall, add the depth between wall and bar.
-    - Bring that side inward until the two meet.
+    - Start with a pointer at each end.
+    - Update the maximum height seen from each side.
+    - On the side with the smaller maximum, add that maximum minus the bar's height.
+    - Move that pointer inward, and repeat until the two meet.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

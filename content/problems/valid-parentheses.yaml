@@ -1,7 +1,7 @@
 statement: >-
-  The string `s` is made only of the brackets `()[]{}`. Decide whether it is well formed: each
-  opener is closed by its own kind, inner pairs close before outer ones, and no bracket is left
-  over.
+  `s` contains only the brackets `()[]{}`. Return whether it is valid: every opening bracket is
+  closed by a bracket of the same type, inner pairs close before outer ones, and no bracket is left
+  unmatched.
 code: |
   boolean isValid(String s) {
     Map<Character, Character> pairs =
@@ -26,34 +26,35 @@ code: |
 blanks:
   - id: b1
     answer: 'pairs.containsKey(c)'
-    explanation: >-
-      The keys of the map are the openers, and only an opener starts a new level of nesting.
+    explanation: The keys of the map are the opening brackets, and only those cause a push.
   - id: b2
     answer: 'stack.push(pairs.get(c))'
-    explanation: Storing the closer that is now owed reduces the later check to plain equality.
+    explanation: >-
+      The next branch compares a closing bracket with the stack directly, so push the expected
+      closing bracket.
   - id: b3
     answer: 'stack.peek()'
     explanation: >-
-      The top is the only closer allowed next, and an empty stack yields `null`, which matches
-      nothing.
+      The top is the only closing bracket allowed next, and an empty stack yields `null`, which
+      matches nothing.
   - id: b4
     answer: 'stack.isEmpty()'
-    explanation: Anything still stored belongs to an opener that was never closed.
+    explanation: Anything left on the stack means that an opening bracket was never closed.
 distractors:
   - 'pairs.containsValue(c)'
   - 'stack.push(c)'
   - 'stack.peekLast()'
   - 'true'
 approach:
-  question: When a closing bracket shows up, which opener is it allowed to match?
+  question: Which opening bracket is a closing bracket allowed to match?
   concept: >-
-    Nesting means that the bracket opened most recently has to close first. That is last in, first
-    out, so a stack of the closers still owed captures all that matters about the text already read.
+    The bracket opened most recently has to close first. That is last in, first out, so a stack of
+    expected closing brackets validates the n characters in one pass.
   steps:
-    - On an opener, stack up the closer that it calls for.
-    - On a closer, make sure it equals the top, then remove the top.
-    - Reject at the first closer that does not fit.
-    - Accept only if nothing is owed at the end.
+    - For an opening bracket, push the matching closing bracket.
+    - For a closing bracket that equals the top, pop the top.
+    - Return false for any other closing bracket.
+    - Return true only if the stack ends up empty.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 tests:
