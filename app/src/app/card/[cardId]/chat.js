@@ -1,0 +1,1 @@
+export { CardChatScreen as default } from '../../../features/flashcards';

@@ -1,0 +1,1 @@
+export { RefreshFeedScreen as default } from '../../features/flashcards';

@@ -1,0 +1,1 @@
+export { RefreshSetupScreen as default } from '../../features/flashcards';

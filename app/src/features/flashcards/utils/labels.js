@@ -1,0 +1,5 @@
+export const KIND_LABELS = {
+  concept: 'Concept',
+  internals: 'Internals',
+  comparison: 'Comparison',
+};
