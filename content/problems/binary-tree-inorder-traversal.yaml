@@ -1,6 +1,7 @@
 statement: >-
-  Without using recursion, collect the values of a binary tree **in order**: first the left subtree,
-  then the node itself, then the right subtree. An empty tree gives an empty list.
+  Return the **inorder** traversal of a binary tree without recursion: left subtree, node, right
+  subtree. A `TreeNode` has the fields `val`, `left` and `right`, and an empty tree is `null`.
+  Examples list a tree level by level, left to right, with `null` for a missing child.
 code: |
   List<Integer> inorderTraversal(
       TreeNode root) {
@@ -25,34 +26,35 @@ blanks:
   - id: b1
     answer: '!stack.isEmpty()'
     explanation: >-
-      Falling off a branch is not the end while postponed ancestors still await their visit.
+      Even when `node` is `null`, the stack may hold ancestors that have not been visited.
   - id: b2
     answer: 'node.left'
     explanation: >-
-      Everything on this side precedes the current value, so the descent goes there first.
+      The whole left subtree comes before the current node, so the loop descends there first.
   - id: b3
     answer: 'stack.pop()'
     explanation: >-
-      The ancestor postponed most recently is the one whose left subtree has just been finished.
+      The node pushed last is the one whose left subtree is finished, and removing it prevents a
+      second visit.
   - id: b4
     answer: 'node.right'
-    explanation: After a visit, the only unexplored part of that subtree is its other branch.
+    explanation: Once a node and its left subtree are visited, its own right subtree comes next.
 distractors:
   - 'stack.isEmpty()'
   - 'stack.peek()'
   - 'stack.removeLast()'
   - 'root.right'
 approach:
-  question: What would the call stack be remembering if you wrote this recursively?
+  question: What would the call stack hold if you wrote this recursively?
   concept: >-
-    On the way down you pass nodes that cannot be reported until their left subtrees are done. An
-    explicit stack holds these postponed nodes, at most one per level of a tree of height h, and
-    hands them back deepest first.
+    A node cannot be visited until its left subtree is done, so an explicit stack stores it until
+    then. Each of the n nodes is pushed and popped once, and the stack holds at most one node per
+    level of a tree of height h.
   steps:
-    - Slide down the left edge, saving each node you pass.
-    - Take back the latest saved node and output its value.
-    - Cross into its right subtree and slide again.
-    - Quit when there is neither a current node nor a saved one.
+    - Follow left children, pushing each node onto the stack.
+    - Pop a node and output its value.
+    - Move to its right child and repeat.
+    - Stop when there is no current node and the stack is empty.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 tests:

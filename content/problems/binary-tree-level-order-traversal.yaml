@@ -1,6 +1,7 @@
 statement: >-
-  Group the values of a binary tree by their distance from `root`. The groups go from the top down,
-  and each reads left to right. If `root` is `null`, there are no groups.
+  Return the **level order** traversal of a binary tree: one list of values per level, from top to
+  bottom, each from left to right. An empty tree has no levels. The input is written in the same
+  order, with `null` for a missing child.
 code: |
   List<List<Integer>> levelOrder(
       TreeNode root) {
@@ -33,19 +34,21 @@ code: |
 blanks:
   - id: b1
     answer: 'queue.size()'
-    explanation: Between rounds the queue holds one whole level and nothing else.
+    explanation: >-
+      At this point the queue holds exactly the nodes of one level, which may not be a full level.
   - id: b2
     answer: 'i < size'
     explanation: >-
-      The bound has to be the earlier snapshot, because children change the live length during the
-      loop.
+      The bound must be the size saved before the loop, because polling nodes and adding children
+      changes the queue's size.
   - id: b3
     answer: 'queue.pollFirst()'
     explanation: >-
-      Leaving by the end opposite to the entrance serves parents before any of their children.
+      Children are added at the back, so polling the front processes each level from left to right
+      before the next one.
   - id: b4
     answer: 'levels.add(level)'
-    explanation: Rows are completed from the top down, so each belongs after the previous one.
+    explanation: Levels are completed from the top down, so each is appended after the previous one.
 distractors:
   - '1 << levels.size()'
   - 'i < queue.size()'
@@ -55,13 +58,14 @@ distractors:
 approach:
   question: In a queue that keeps growing, where does one level stop and the next begin?
   concept: >-
-    Breadth-first search lines children up behind all the remaining nodes of the current row.
-    Counting the line before touching it therefore marks the boundary between two rows.
+    Breadth-first search enqueues children behind the remaining nodes of the current level, so the
+    queue's length before a level starts is that level's node count. Each of the n nodes is enqueued
+    once, and one level can hold about half of them.
   steps:
-    - Line up the root, if there is one.
-    - Count how many nodes are in line right now.
-    - Serve exactly that many into a fresh row, sending their children to the back.
-    - File the row and repeat until the line is gone.
+    - Enqueue the root, if there is one.
+    - Save the number of nodes now in the queue.
+    - Dequeue that many nodes into a new list, enqueueing their children.
+    - Append the list to the result, and repeat until the queue is empty.
   timeComplexity: O(n)
   spaceComplexity: O(n)
 tests:

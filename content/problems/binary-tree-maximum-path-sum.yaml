@@ -1,7 +1,7 @@
 statement: >-
-  A path links one or more nodes along parent-child edges, repeats none, and need not touch `root`.
-  Values may be negative. What is the highest total that a path in this non-empty binary tree can
-  reach? Every path's total stays within `int`.
+  Return the maximum path sum in a non-empty binary tree. A **path** joins one or more distinct
+  nodes along parent-child edges and need not include `root`. Values may be negative, and all sums
+  fit in an `int`. Examples go level by level, with `null` for a missing child.
 code: |
   int best = {{b1}};
 
@@ -27,21 +27,23 @@ blanks:
   - id: b1
     answer: 'Integer.MIN_VALUE'
     explanation: >-
-      An all-negative tree has a negative result, which a starting score of zero would mask.
+      If every value is negative, so is the result, and an initial 0 would never be replaced.
   - id: b2
     answer: 'left + right'
-    explanation: A path whose highest point is this node is free to descend on both sides.
+    explanation: A path whose highest node is this one can extend into both subtrees.
   - id: b3
     answer: 'Math.max(best, total)'
     explanation: >-
-      The winning path can peak anywhere, so each node competes against all those examined before.
+      Any node can be the highest node of the best path, so the maximum is kept across all of them.
   - id: b4
     answer: 'Math.max(left, right)'
     explanation: >-
-      A path that continues to the parent cannot fork, so it keeps only the richer branch.
+      A path that continues to the parent can include only one child, so it takes the larger gain.
   - id: b5
     answer: 'Math.max(gain, 0)'
-    explanation: A branch that loses points is offered as nothing, letting the parent leave it out.
+    explanation: >-
+      A negative gain would lower the parent's sum, so returning 0 leaves this subtree out of the
+      path.
 distractors:
   - '0'
   - 'gain'
@@ -49,16 +51,17 @@ distractors:
   - 'Math.min(left, right)'
 approach:
   question: >-
-    How does the best path that peaks at a node differ from the best one its parent can extend?
+    How does the best path whose highest node is this one differ from the best path that its parent
+    can extend?
   concept: >-
-    Every path has a single highest node, with up to two arms hanging from it. So each node does two
-    jobs: it scores itself with both arms as a finished path, and it offers just one arm to its
-    parent. Arms with a negative sum are better dropped.
+    Every path has one highest node and descends into at most two of its subtrees. Each of the n
+    nodes therefore updates the result using both children, but returns a gain that uses only one.
+    The recursion depth is the tree height h.
   steps:
-    - Obtain the most profitable arm from each child.
-    - Join both arms through the node and challenge the overall record.
-    - Extend the stronger arm by the value of the node.
-    - Offer that arm upward, or zero if it would do harm.
+    - Compute each child's gain, which is its best downward path sum or zero.
+    - Update the maximum with the node's value plus both gains.
+    - Add the node's value to the larger gain.
+    - Return that sum to the parent, or zero if it is negative.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 tests:

@@ -1,8 +1,7 @@
 statement: >-
-  Book the cheapest trip from `src` to a different city `dst` with at most `k`
-  stops in between, and return its price, or -1 when there is none. The `n`
-  cities are numbered from 0. Each flight is `[from, to, price]` and costs 1 to
-  10,000; `n` is at most 100.
+  There are `n` cities, at most 100, numbered from 0. Each one-way flight is `[from, to, price]`,
+  with a price from 1 to 10,000. Return the cheapest price from `src` to a different city `dst` with
+  at most `k` intermediate stops, or `-1` if there is no such route.
 code: |
   static final int INF =
       Integer.MAX_VALUE;
@@ -33,19 +32,24 @@ code: |
 blanks:
   - id: b1
     answer: 'cost[src] = 0'
-    explanation: Before any flight you can only be in the departure city, having paid nothing.
+    explanation: Before any flight only `src` is reachable, at no cost, and it need not be city 0.
   - id: b2
     answer: 'i <= k'
-    explanation: A trip has one more flight than it has stops, and each round adds one flight.
+    explanation: A route with `k` stops has `k + 1` flights, and each round adds one flight.
   - id: b3
     answer: 'cost.clone()'
-    explanation: A separate copy carries shorter trips forward while leaving last round's fares untouched.
+    explanation: >-
+      Writing to a copy keeps the previous round's costs unchanged, so one round cannot add several
+      flights.
   - id: b4
     answer: 'cost[from] == INF'
-    explanation: You cannot board in a city that earlier rounds never reached, and adding to its fare would overflow.
+    explanation: >-
+      A city that earlier rounds did not reach cannot start a flight, and adding a price to `INF`
+      would overflow.
   - id: b5
     answer: 'cost[from] + price'
-    explanation: Building on last round's fare keeps two flights from chaining within a single round.
+    explanation: >-
+      Reading the previous round's cost prevents two flights from being chained within one round.
 distractors:
   - 'cost[0] = 0'
   - 'i < k'
@@ -53,17 +57,18 @@ distractors:
   - 'next[from] == INF'
   - 'next[from] + price'
 approach:
-  question: If you knew the best fares using two flights, how would you get those using three?
+  question: >-
+    Given the lowest costs with at most two flights, how would you get those with at most three?
   concept: >-
-    A cheap route may use up too many stops, so price alone cannot drive the
-    search. Bellman-Ford grows all routes by one edge per round, which turns the
-    stop limit into a limit on rounds.
+    The cheapest route may have too many stops, so the search must limit edges as well as price.
+    Bellman-Ford extends routes by one edge per round, so k stops need k + 1 rounds. Each round
+    copies n costs and relaxes all E flights.
   steps:
-    - Mark every city but the origin as unreachable.
-    - Run one round for each flight that the trip may include.
-    - Within a round, try every flight against a frozen snapshot of the fares.
-    - Keep the lower fare for the city where it lands.
-    - Look up the destination after the closing round.
+    - Mark every city except the source as unreachable.
+    - Run one round for each flight that the route may include.
+    - In each round, relax every flight using the previous round's costs.
+    - Keep the lower cost for the flight's destination.
+    - Read the cost of the final destination after the last round.
   timeComplexity: O(k · (n + E))
   spaceComplexity: O(n)
 tests:

@@ -1,7 +1,7 @@
 statement: >-
-  Pay exactly `amount`, from 0 to 10,000, with as few coins as possible. `coins`
-  lists the positive denominations, and none ever runs out. Give the number of
-  coins used; an amount that cannot be paid yields -1.
+  Return the fewest coins that sum to exactly `amount`, or `-1` if that is impossible. `coins` lists
+  positive denominations, each of which can be used any number of times. `amount` is from 0 to
+  10,000.
 code: |
   int coinChange(
       int[] coins, int amount) {
@@ -25,19 +25,24 @@ code: |
 blanks:
   - id: b1
     answer: 'dp.length'
-    explanation: One more than the amount exceeds any real coin count, and unlike the largest `int` it survives an addition.
+    explanation: >-
+      The length is `amount + 1`, which exceeds any real coin count and, unlike `Integer.MAX_VALUE`,
+      does not overflow when 1 is added.
   - id: b2
     answer: 'dp[0] = 0'
-    explanation: Owing nothing takes no coins, and every other payment is built on that.
+    explanation: An amount of 0 needs no coins, which is the base case for every other amount.
   - id: b3
     answer: 'coin <= i'
-    explanation: A coin is usable unless it overpays, which includes settling the whole sum alone.
+    explanation: A coin can be used if it does not exceed `i`, including when it equals `i`.
   - id: b4
     answer: 'dp[i - coin] + 1'
-    explanation: Handing over this coin counts once, on top of the best way to pay the remainder.
+    explanation: >-
+      This coin counts as one, in addition to the fewest coins for the remaining `i - coin`.
   - id: b5
     answer: 'dp[amount] > amount'
-    explanation: Even paying entirely in ones only equals the amount, so anything higher is the untouched sentinel.
+    explanation: >-
+      A real result is at most `amount`, reached with coins of 1, so only a larger value means
+      impossible.
 distractors:
   - 'Integer.MAX_VALUE'
   - 'dp[0] = 1'
@@ -45,16 +50,16 @@ distractors:
   - 'dp[i - coin]'
   - 'dp[amount] >= amount'
 approach:
-  question: Suppose that you knew the last coin handed over; what would be left to solve?
+  question: If you knew the last coin used, which subproblem would remain?
   concept: >-
-    Grabbing the biggest coin can leave an awkward remainder, so all
-    denominations deserve a try. Each leaves a smaller debt, whose optimum is
-    already known if you solve the sums from the bottom up.
+    Greedily taking the largest coin is not always optimal, so each sum up to the amount tries all n
+    denominations as its last coin. Each choice leaves a smaller sum, which is already solved when
+    sums are computed bottom-up.
   steps:
-    - Flag all positive sums as unpayable with an impossibly high count.
-    - Visit the sums in rising order.
-    - Test each denomination that fits as the final coin, keeping the lowest count.
-    - Check whether the full amount lost its flag.
+    - Initialize every positive sum with a sentinel larger than any real count.
+    - Process the sums in increasing order.
+    - Try each denomination that fits as the last coin, keeping the lowest count.
+    - Return the count for the amount, or -1 if it is still the sentinel.
   timeComplexity: O(n · amount)
   spaceComplexity: O(amount)
 tests:

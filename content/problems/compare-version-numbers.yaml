@@ -1,7 +1,8 @@
 statement: >-
-  A version is a series of dot-separated revisions, most significant first, each made of digits that
-  fit in an `int`. Leading zeros mean nothing, and a missing revision counts as 0. Produce `-1` if
-  `version1` is older than `version2`, `1` if it is newer, and `0` for a tie.
+  A version string holds revisions separated by dots, compared from left to right. Each revision is
+  a non-negative integer that fits in an `int`. Ignore leading zeros, and treat a missing revision
+  as 0. Return `-1` if `version1` is lower than `version2`, `1` if it is higher, and `0` if they are
+  equal.
 code: |
   int compareVersion(
       String version1, String version2) {
@@ -35,22 +36,23 @@ code: |
 blanks:
   - id: b1
     answer: 'i < m || j < n'
-    explanation: The longer version may hide a non-zero revision after the shorter one has ended.
+    explanation: >-
+      The longer version may still have a non-zero revision after the shorter one ends, as with `1`
+      and `1.0.1`.
   - id: b2
     answer: "a * 10 + (c - '0')"
     explanation: >-
-      Each new digit shifts the earlier ones up a decimal place, and leading zeros vanish by
-      themselves.
+      Multiplying by 10 shifts the earlier digits one decimal place, and leading zeros add nothing.
   - id: b3
     answer: "b * 10 + (c - '0')"
     explanation: >-
-      The second revision grows in its own variable, from digit values rather than character codes.
+      Subtracting `'0'` converts the character code to its digit value before it is appended to `b`.
   - id: b4
     answer: 'a != b'
-    explanation: The earliest difference, in either direction, outranks everything after it.
+    explanation: The first pair of revisions that differs, in either direction, decides the result.
   - id: b5
     answer: 'a < b ? -1 : 1'
-    explanation: Only the direction is wanted, however far apart the two revisions are.
+    explanation: The result must be exactly -1 or 1, whereas `a - b` can have any magnitude.
 distractors:
   - 'i < m && j < n'
   - "a + (c - '0')"
@@ -60,14 +62,14 @@ distractors:
 approach:
   question: Why does 1.10 come after 1.9 when plain text order says otherwise?
   concept: >-
-    Revisions are numbers, so they have to be parsed before they are compared. Two cursors can do
-    that in step without splitting the strings, and a cursor that has run off its string naturally
-    supplies zeros.
+    Revisions are numbers, so they have to be parsed before they are compared. Two pointers parse
+    the strings, of lengths m and n, without splitting them, and a pointer at the end of its string
+    yields revision 0.
   steps:
-    - Carry on while either version has characters left.
-    - Turn the digits up to the next dot into a number, on both sides.
-    - Let the first unequal pair decide the outcome.
-    - Call it a tie if no pair differs.
+    - Loop while either version has characters left.
+    - Parse the digits up to the next dot in each version.
+    - Return the order of the first pair of revisions that differs.
+    - Return 0 if every pair is equal.
   timeComplexity: O(m + n)
   spaceComplexity: O(1)
 tests:

@@ -1,7 +1,6 @@
 statement: >-
-  A degree has `numCourses` courses, numbered from 0. A pair `[a, b]` in
-  `prerequisites` means that you must pass `b` before you may start `a`. Decide
-  whether some order lets you finish them all.
+  There are `numCourses` courses, numbered from 0. A pair `[a, b]` in `prerequisites` means that you
+  must take course `b` before course `a`. Return `true` if it is possible to finish all the courses.
 code: |
   boolean canFinish(int numCourses,
       int[][] prerequisites) {
@@ -40,16 +39,20 @@ code: |
 blanks:
   - id: b1
     answer: 'indegree[course]++'
-    explanation: The edge points at the dependent course, which gains one more requirement.
+    explanation: >-
+      The edge goes from `prereq` to `course`, so it is `course` that gains an incoming edge.
   - id: b2
     answer: 'indegree[i] == 0'
-    explanation: You can only begin with courses that require nothing.
+    explanation: >-
+      An indegree of 0 means no prerequisites, whereas an empty adjacency list only means no
+      dependent courses.
   - id: b3
     answer: 'indegree[next]--'
-    explanation: Passing a course satisfies one requirement of each course that builds on it.
+    explanation: Taking a course satisfies one prerequisite of each course that depends on it.
   - id: b4
     answer: 'taken == numCourses'
-    explanation: The queue drains either way, so only the tally reveals courses stuck behind a cycle.
+    explanation: >-
+      The queue always ends up empty, so only the count shows whether a cycle blocked some courses.
 distractors:
   - 'indegree[prereq]++'
   - 'graph.get(i).isEmpty()'
@@ -59,15 +62,15 @@ distractors:
 approach:
   question: What would have to be true for a course never to become available?
   concept: >-
-    Courses on a cycle wait for each other indefinitely, and nothing else can
-    block a schedule. Kahn's topological sort keeps removing courses with no
-    unmet requirement, so anything left over proves that a cycle exists.
+    All courses can be finished exactly when the prerequisite graph has no cycle. Kahn's topological
+    sort repeatedly removes a course of indegree zero, so any course left over proves that there is
+    a cycle. It processes each of the V courses and E prerequisite pairs once.
   steps:
-    - Count the requirements of each course, and list what it unlocks.
-    - Queue the courses that are open from the outset.
-    - Pass one queued course at a time, lowering the counts of its dependents.
-    - Let a dependent join the queue as its count runs out.
-    - Compare the number passed with the size of the degree.
+    - Build the adjacency list and count each course's prerequisites.
+    - Enqueue the courses that have none.
+    - Dequeue a course and decrement the indegree of each dependent course.
+    - Enqueue a dependent course when its indegree reaches zero.
+    - Compare the number of courses taken with the total.
   timeComplexity: O(V + E)
   spaceComplexity: O(V + E)
 tests:

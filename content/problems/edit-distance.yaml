@@ -1,7 +1,6 @@
 statement: >-
-  One edit inserts a letter, deletes a letter or replaces a letter with
-  another. Work out the fewest edits that turn `word1` into `word2`. Either
-  word can be empty.
+  Return the minimum number of operations that convert `word1` to `word2`. One operation inserts,
+  deletes or replaces a single character. Either string can be empty.
 code: |
   int minDistance(
       String word1, String word2) {
@@ -33,19 +32,25 @@ code: |
 blanks:
   - id: b1
     answer: 'prev[j] = j'
-    explanation: Starting from nothing, every letter of the target prefix takes an insertion.
+    explanation: >-
+      Converting an empty string to the first `j` characters of `word2` takes `j` insertions.
   - id: b2
     answer: 'curr[0] = i'
-    explanation: Reaching an empty target means deleting all the letters read so far.
+    explanation: >-
+      Converting the first `i` characters of `word1` to an empty string takes `i` deletions.
   - id: b3
     answer: 'prev[j - 1]'
-    explanation: Aligning the two current letters leaves the prefixes before them, one row up and one cell back.
+    explanation: >-
+      Matching or replacing uses one character of each word, which leaves the previous row and the
+      previous column.
   - id: b4
     answer: 'a != b'
-    explanation: Letters that already agree line up free of charge.
+    explanation: A replacement costs one operation only when the two characters differ.
   - id: b5
     answer: 'curr[j - 1]'
-    explanation: An insertion supplies a target letter without using one from `word1`, so it stays in this row.
+    explanation: >-
+      An insertion produces a character of `word2` without using one of `word1`, so it reads the
+      previous column of this row.
 distractors:
   - 'prev[j] = 0'
   - 'curr[0] = 1'
@@ -54,15 +59,14 @@ distractors:
 approach:
   question: What could the very last edit of an optimal sequence be?
   concept: >-
-    Working left to right, the closing move is an insertion, a deletion or an
-    alignment of two letters, and each leaves a smaller conversion behind. All
-    three live in the current row of the table or the one above, so two rows
-    suffice.
+    The last step is an insertion, a deletion, or a match or replacement, and each leaves a pair of
+    shorter prefixes. For words of lengths m and n, the table has m + 1 rows of n + 1 cells. A cell
+    depends only on its own row and the previous one, so two rows suffice.
   steps:
-    - Price each target prefix as if built from an empty word.
-    - Open a fresh row for every source letter, beginning with the cost of deleting everything.
-    - Fill each cell with the cheapest of the three closing moves.
-    - Read the distance at the end of the bottom row.
+    - Fill the first row with the cost of inserting each target prefix.
+    - Start a row for every source character with the cost of deleting that prefix.
+    - Fill each cell with the cheapest of the three operations.
+    - Return the last cell of the last row.
   timeComplexity: O(m · n)
   spaceComplexity: O(n)
 tests:

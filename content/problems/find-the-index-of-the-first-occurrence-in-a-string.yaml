@@ -1,13 +1,13 @@
 statement: >-
-  At what index does `needle` first appear inside `haystack`? Both strings have at least one
-  character, and `-1` stands for no match. Get there in linear time, never moving backward in
-  `haystack`.
+  Return the index of the first occurrence of `needle` in `haystack`, or `-1` if it does not occur.
+  Both strings are non-empty. Use the **Knuth-Morris-Pratt** algorithm, which takes linear time
+  because it never moves backward in `haystack`.
 code: |
   int strStr(
       String haystack, String needle) {
     int n = haystack.length();
     int m = needle.length();
-    int[] overlap = buildOverlaps(needle);
+    int[] lps = buildLpsTable(needle);
     int j = 0;
     for (int i = 0; i < n; i++) {
       char c = haystack.charAt(i);
@@ -28,7 +28,7 @@ code: |
   // table[i] is the length of the longest
   // proper prefix of needle[0..i] that is
   // also its suffix.
-  int[] buildOverlaps(String needle) {
+  int[] buildLpsTable(String needle) {
     int m = needle.length();
     int[] table = new int[m];
     int k = 0;
@@ -36,7 +36,7 @@ code: |
       char c = needle.charAt(i);
       while (k > 0
           && c != needle.charAt(k)) {
-        k = table[k - 1];
+        k = {{b4}};
       }
       if (c == needle.charAt(k)) {
         k++;
@@ -47,9 +47,10 @@ code: |
   }
 blanks:
   - id: b1
-    answer: 'overlap[j - 1]'
+    answer: 'lps[j - 1]'
     explanation: >-
-      The entry of the last matched character says how much of the partial match is still usable.
+      The last matched character is at index `j - 1`, and its table entry is the length of the
+      longest shorter match that still holds.
   - id: b2
     answer: 'j == m'
     explanation: >-
@@ -58,9 +59,16 @@ blanks:
   - id: b3
     answer: 'i - m + 1'
     explanation: >-
-      `i` rests on the final character of the match, and the caller asked for the opening one.
+      `i` is the index of the last character of the match, so the first one is `m - 1` positions
+      earlier.
+  - id: b4
+    answer: 'table[k - 1]'
+    explanation: >-
+      The next candidate is the longest proper prefix of the `k` matched characters that is also
+      their suffix, which resetting to 0 would skip.
 distractors:
-  - 'overlap[j]'
+  - 'table[k]'
+  - 'lps[j]'
   - '0'
   - 'j - 1'
   - 'j == m - 1'
@@ -69,13 +77,16 @@ approach:
   question: After a mismatch, how much of what you just matched could begin another match?
   concept: >-
     The text just matched is a prefix of the needle, so the needle alone determines which of its
-    endings could restart a match. The Knuth-Morris-Pratt algorithm tabulates those overlaps in
-    advance and falls back through them instead of rereading the haystack.
+    suffixes can start another match. A table of the longest proper prefix that is also a suffix
+    (LPS) takes one pass over the m needle characters, and the search takes one over the n haystack
+    characters.
   steps:
-    - For each prefix of the needle, record its longest shorter beginning that is also its ending.
-    - Read the haystack once while counting matched characters.
-    - On a conflict, shrink the count to the recorded overlap and retry.
-    - When the count covers the needle, work back to where the match began.
+    - >-
+      For each prefix of the needle, store the length of its longest proper prefix that is also a
+      suffix.
+    - Scan the haystack once while counting matched characters.
+    - On a mismatch, reduce the count to the stored length and compare again.
+    - When the whole needle is matched, return the start index of the match.
   timeComplexity: O(n + m)
   spaceComplexity: O(m)
 tests:

@@ -1,8 +1,7 @@
 statement: >-
-  Build a paint bucket tool. Starting at the pixel in `row` and `col`, change
-  to `color` every pixel that you can reach by moving up, down, left or right
-  through the starting pixel's color. The start lies inside `image`. Return the
-  edited image.
+  `image` is a rectangular grid of pixel colors, and `row` and `col` give a start pixel inside it.
+  Set to `color` that pixel and every pixel connected to it, horizontally or vertically, through
+  pixels of its original color. The two colors may be equal. Return the modified image.
 code: |
   int oldColor;
   int newColor;
@@ -39,29 +38,31 @@ blanks:
     explanation: The starting pixel defines the region, so its color is saved before being overwritten.
   - id: b2
     answer: 'oldColor != newColor'
-    explanation: With equal colors a painted pixel looks unpainted, and two neighbors would call each other forever.
+    explanation: >-
+      With equal colors a filled pixel still matches `oldColor`, so adjacent pixels would recurse
+      until the stack overflows.
   - id: b3
     answer: 'c >= image[0].length'
     explanation: Columns are limited by the image's width, which need not equal its height.
   - id: b4
     answer: 'image[r][c] != oldColor'
-    explanation: One comparison turns away both foreign pixels and those already painted.
+    explanation: This one check skips both the pixels of other colors and those already filled.
 distractors:
   - 'image[col][row]'
   - 'oldColor == newColor'
   - 'c >= image.length'
   - 'image[r][c] == newColor'
 approach:
-  question: How can the image itself remember where you have been?
+  question: How can the image itself record which pixels were visited?
   concept: >-
-    Painting a pixel removes it from the region, so a depth-first search needs
-    no visited set. That only holds when the paint differs from what it covers,
-    and in the other case there is nothing to do anyway.
+    Recoloring a pixel marks it as visited, so depth-first search needs no separate set, provided
+    that the new color differs from the old one. In an image of m rows and n columns, both the work
+    and the recursion depth can reach the pixel count.
   steps:
-    - Note the color under the starting point.
-    - Leave the image alone if the new paint is identical.
-    - Back out of any position that is off the canvas or has another color.
-    - Paint the pixel, then spread to the four beside it.
+    - Save the color of the start pixel.
+    - Return the image unchanged if the new color is the same.
+    - Skip any position that is out of bounds or has another color.
+    - Recolor the pixel, then recurse into its four neighbors.
   timeComplexity: O(m · n)
   spaceComplexity: O(m · n)
 tests:

@@ -1,8 +1,7 @@
 statement: >-
-  Complete the word store behind an autocomplete box. `insert` saves a word,
-  `search` reports whether exactly that word was saved, and `startsWith`
-  whether any saved word begins with `prefix`. Arguments are lowercase and
-  never empty.
+  Implement a **trie** (prefix tree). `insert` stores a word, `search` returns whether exactly that
+  word was stored, and `startsWith` returns whether any stored word begins with `prefix`. Arguments
+  are lowercase and non-empty. The output lists the results of `search` and `startsWith` only.
 code: |
   class Trie {
     static class TrieNode {
@@ -48,19 +47,24 @@ code: |
 blanks:
   - id: b1
     answer: 'child == null'
-    explanation: A branch is created only when this particular letter has none, so shared prefixes stay intact.
+    explanation: >-
+      A node is needed whenever this letter has no child yet, even if other letters have one.
   - id: b2
     answer: 'node.next.put(c, child)'
-    explanation: The new letter hangs from the prefix spelled so far.
+    explanation: >-
+      The new node is a child of the current node, which represents the prefix read so far.
   - id: b3
     answer: 'node.isWord = true'
-    explanation: Flagging where the letters run out separates a saved word from a mere prefix.
+    explanation: >-
+      Marking the node of the last letter distinguishes a stored word from a prefix of one.
   - id: b4
     answer: 'last.isWord'
-    explanation: A word can end in the middle of a longer one, so being a leaf is the wrong test.
+    explanation: A stored word can be a prefix of a longer one, so its last node need not be a leaf.
   - id: b5
     answer: 'findNode(prefix) != null'
-    explanation: Paths exist only because some word was saved along them, so reaching the end is proof enough.
+    explanation: >-
+      Every node lies on the path of a stored word, so the prefix only has to exist and need not be
+      a word itself.
 distractors:
   - 'node.next.isEmpty()'
   - 'root.next.put(c, child)'
@@ -74,10 +78,10 @@ approach:
     letters follows L edges regardless of how many words are stored, and memory
     is bounded by the N letters inserted in all.
   steps:
-    - Save a word by spelling it down from the root, adding any missing edges.
-    - Flag the node of its final letter.
-    - Spell a query the same way, giving up at a missing edge.
-    - Demand the flag for a whole word, but not for a prefix.
+    - To insert a word, follow its letters from the root, creating missing nodes.
+    - Mark the node of its last letter as the end of a word.
+    - Follow a query's letters in the same way, failing at a missing node.
+    - Require the mark for a whole word, but not for a prefix.
   timeComplexity: O(L)
   spaceComplexity: O(N)
 tests:

@@ -1,17 +1,17 @@
 statement: >-
-  Can the nodes be divided into two sides so that every edge runs from one side
-  to the other? `graph[i]` holds the neighbors of node `i`. Edges go both ways,
-  none joins a node to itself, and the graph may be **disconnected**.
+  Return `true` if an undirected graph is **bipartite**: its nodes can be split into two sets so
+  that every edge joins one set to the other. Nodes are numbered from 0, and `graph[i]` lists the
+  neighbors of node `i`. There are no self-loops, and the graph may be **disconnected**.
 code: |
   boolean isBipartite(int[][] graph) {
     int n = graph.length;
     // 1 or -1, and 0 until assigned.
-    int[] side = new int[n];
+    int[] color = new int[n];
     Queue<Integer> queue =
         new ArrayDeque<>();
     for (int i = 0; i < n; i++) {
       if ({{b1}}) continue;
-      side[i] = 1;
+      color[i] = 1;
       queue.offer(i);
       while (!queue.isEmpty()) {
         int from = queue.poll();
@@ -20,7 +20,7 @@ code: |
             return false;
           }
           if ({{b3}}) {
-            side[to] = {{b4}};
+            color[to] = {{b4}};
             queue.offer(to);
           }
         }
@@ -30,32 +30,39 @@ code: |
   }
 blanks:
   - id: b1
-    answer: 'side[i] != 0'
-    explanation: An assigned node lies in a component that has been checked, and reseeding it could invent a conflict.
+    answer: 'color[i] != 0'
+    explanation: >-
+      A colored node belongs to a component that is already checked, and recoloring it could create
+      a false conflict.
   - id: b2
-    answer: 'side[to] == side[from]'
-    explanation: Both ends were forced onto one side, so this edge closes a cycle of odd length.
+    answer: 'color[to] == color[from]'
+    explanation: >-
+      An edge between two nodes of the same color closes a cycle of odd length, so no valid coloring
+      exists.
   - id: b3
-    answer: 'side[to] == 0'
-    explanation: Queueing only unassigned nodes stops the search from bouncing along an edge endlessly.
+    answer: 'color[to] == 0'
+    explanation: >-
+      Only uncolored nodes are enqueued, or the two ends of an edge would enqueue each other
+      forever.
   - id: b4
-    answer: '-side[from]'
-    explanation: With the sides encoded as 1 and -1, negation switches between them.
+    answer: '-color[from]'
+    explanation: >-
+      The colors are 1 and -1, so negation gives the opposite one, whereas 0 means uncolored.
 distractors:
-  - 'side[i] == 0'
-  - 'side[to] != 0'
-  - 'side[to] != side[from]'
-  - '1 - side[from]'
+  - 'color[i] == 0'
+  - 'color[to] != 0'
+  - 'color[to] != color[from]'
+  - '1 - color[from]'
 approach:
-  question: Once one node has picked a side, how much freedom do the others have?
+  question: Once one node has a color, what choice remains for the rest of its component?
   concept: >-
-    Within a component they have none, since each edge dictates the side of its
-    far end. A contradiction therefore cannot be blamed on a bad guess, and no
-    backtracking is needed.
+    Each edge forces its two nodes to have opposite colors, so the first color determines a whole
+    component and a conflict needs no backtracking. Breadth-first search colors each of the V nodes
+    once and checks each of the E edges from both ends.
   steps:
-    - Put an unassigned node on the first side.
-    - Explore its component, sending each newly met neighbor to the opposite side.
-    - Reject the graph at an edge whose ends agree.
+    - Give an uncolored node the first color.
+    - Traverse its component, giving each uncolored neighbor the opposite color.
+    - Reject the graph if an edge joins two nodes of the same color.
     - Do the same for the components that remain.
   timeComplexity: O(V + E)
   spaceComplexity: O(V)
@@ -85,4 +92,4 @@ tests:
     expected: false
 trace:
   indexes:
-    side: [i, from, to]
+    color: [i, from, to]

@@ -1,8 +1,7 @@
 statement: >-
-  A stream begins with `nums`, and each call to `add` extends it by one number.
-  Make `add` return the value in position `k` when all numbers so far, repeats
-  included, are ranked largest first. Positions start at 1, and that position
-  exists after every `add`.
+  A stream of integers starts with `nums`. Each call to `add` appends `val` and returns the `k`th
+  largest value so far, counting duplicates. `k` is at least 1, and there are at least `k` values
+  after every call. The output lists the result of each `add`.
 code: |
   class KthLargest {
     PriorityQueue<Integer> heap;
@@ -28,13 +27,15 @@ code: |
 blanks:
   - id: b1
     answer: 'a.compareTo(b)'
-    explanation: Ascending order makes a min-heap, whose root is the least of the numbers kept.
+    explanation: >-
+      Ascending order makes a min-heap, whose root is the smallest of the `k` largest values.
   - id: b2
     answer: 'heap.size() > k'
-    explanation: Holding exactly `k` numbers is the goal, so only one more than that calls for trimming.
+    explanation: The heap must keep exactly `k` values, so one is removed only when there are more.
   - id: b3
     answer: 'heap.poll()'
-    explanation: The minimum is now outranked by `k` others, whether or not it is the newcomer.
+    explanation: >-
+      The minimum is no longer among the `k` largest, whether or not it is the value just added.
   - id: b4
     answer: 'heap.peek()'
     explanation: The root is the result, and it has to stay because later calls may need it again.
@@ -43,16 +44,16 @@ distractors:
   - 'heap.size() >= k'
   - 'heap.remove(val)'
 approach:
-  question: Which numbers can be forgotten without ever changing a future result?
+  question: Which values can be discarded without changing any future result?
   concept: >-
-    The stream only grows, so a number that slips out of the top k cannot climb
-    back. Storing just that top group in a min-heap exposes its least member at
-    a logarithmic cost per call.
+    The stream only grows, so a value that leaves the k largest never returns to them. A min-heap of
+    those k values has the result at its root. The time shown is for each added value, including the
+    initial ones.
   steps:
-    - Treat the initial numbers like any later arrival.
-    - Put each arrival into a min-heap.
-    - Evict the minimum whenever the heap has one number too many.
-    - Report what is left at the root.
+    - Add the initial values in the same way as later ones.
+    - Insert each new value into a min-heap.
+    - Remove the minimum whenever the heap has one value too many.
+    - Return the root of the heap without removing it.
   timeComplexity: O(log k)
   spaceComplexity: O(k)
 tests:

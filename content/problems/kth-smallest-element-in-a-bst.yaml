@@ -1,7 +1,6 @@
 statement: >-
-  Rank the values of a binary search tree from the smallest, which has rank 1,
-  and return the one of rank `k`. No value repeats, and `k` is between 1 and
-  the number of nodes.
+  Return the `k`th smallest value in a binary search tree, counting from 1. Values are distinct, and
+  `k` is between 1 and the number of nodes. The example writes the tree level by level.
 code: |
   int kthSmallest(TreeNode root, int k) {
     Deque<TreeNode> stack =
@@ -24,35 +23,39 @@ code: |
 blanks:
   - id: b1
     answer: 'node != null'
-    explanation: The descent must stack its last node too, and do nothing for an empty subtree.
+    explanation: >-
+      The loop must push the leftmost node too, and must not dereference `node` when the subtree is
+      empty.
   - id: b2
     answer: 'node.left'
-    explanation: A node waits on the stack while the values below its own are ranked.
+    explanation: Smaller values are in the left subtree, so they must be counted before this node.
   - id: b3
     answer: 'stack.pop()'
-    explanation: The top holds the least unranked value, and removing it prevents a second count.
+    explanation: >-
+      The top of the stack is the smallest uncounted node, and removing it prevents counting it
+      twice.
   - id: b4
     answer: 'count == k'
     explanation: The counter already includes this node, so it is exactly the node's rank.
   - id: b5
     answer: 'node.right'
-    explanation: Values between this node and its waiting ancestor all sit in that subtree.
+    explanation: >-
+      The right subtree holds the values between this node and the next ancestor on the stack.
 distractors:
   - 'node.left != null'
   - 'stack.peek()'
   - 'count == k - 1'
   - 'count > k'
 approach:
-  question: Can you produce the values in ascending order and quit partway?
+  question: Can you produce the values in ascending order and stop early?
   concept: >-
-    An explicit stack turns inorder traversal into something you can pause after
-    any node. Only one root-to-leaf path, of height h, is ever stored, and the
-    values beyond the requested rank are never counted.
+    Inorder traversal visits a binary search tree in ascending order, so it can stop after k nodes.
+    The explicit stack stores only nodes of one downward path, at most the tree height h.
   steps:
-    - Descend toward smaller values, stacking each node that you pass.
-    - Take the top node off and give it the next rank.
-    - Stop if that is the rank you were asked for.
-    - Otherwise restart the descent from its larger child.
+    - Descend through left children, pushing every node on the way.
+    - Pop the top node and increment the count.
+    - Return its value if the count has reached the requested rank.
+    - Otherwise repeat the descent from its right child.
   timeComplexity: O(h + k)
   spaceComplexity: O(h)
 tests:

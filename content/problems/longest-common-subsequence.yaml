@@ -1,7 +1,7 @@
 statement: >-
-  You may delete letters from `text1` and from `text2`, but not reorder them.
-  Measure the longest string that both can be reduced to. Each text has one or
-  more lowercase letters, and texts with nothing in common score 0.
+  Return the length of the longest **subsequence** common to `text1` and `text2`, or 0 if there is
+  none. A subsequence is what remains after deleting any letters without reordering the rest. Both
+  strings are non-empty and lowercase.
 code: |
   int longestCommonSubsequence(
       String text1, String text2) {
@@ -29,16 +29,21 @@ code: |
 blanks:
   - id: b1
     answer: 'a[i - 1] == b[j - 1]'
-    explanation: The table is indexed by length, which runs one ahead of a prefix's final letter.
+    explanation: >-
+      `i` and `j` are prefix lengths, so the last letters of the prefixes are at indexes `i - 1` and
+      `j - 1`.
   - id: b2
     answer: 'dp[i - 1][j - 1] + 1'
-    explanation: A match spends a letter of each text, so neither can be matched again.
+    explanation: >-
+      A match uses one letter of each string, so it extends the result for the prefixes without both
+      letters.
   - id: b3
     answer: 'dp[i][j - 1]'
     explanation: The cell above drops a letter of `text1`, so the alternative drops one of `text2`.
   - id: b4
     answer: 'dp[m][n]'
-    explanation: Only the far corner of the table takes both texts at full length.
+    explanation: >-
+      The table is indexed by prefix length, so the complete strings are at row `m` and column `n`.
 distractors:
   - 'a[i] == b[j]'
   - 'dp[i - 1][j] + 1'
@@ -47,14 +52,14 @@ distractors:
 approach:
   question: What do the final letters of two prefixes tell you about their best match?
   concept: >-
-    Equal final letters can be paired at no loss. Unequal ones cannot both end
-    the shared subsequence, so at least one is expendable. Either way, the
-    question shrinks to a shorter pair of prefixes.
+    Equal last letters can always be matched with each other. Unequal ones cannot both end the
+    common subsequence, so at least one can be dropped. For strings of lengths m and n, the table
+    solves each pair of prefixes once.
   steps:
-    - Lay out a table of prefix pairs, where an empty prefix scores zero.
-    - Where the final letters agree, score one more than without them both.
-    - Where they differ, try discarding each and take the higher score.
-    - Finish at the cell for the two complete texts.
+    - Create a table of prefix pairs, with zero for an empty prefix.
+    - If the last letters match, add one to the result without both.
+    - If they differ, take the larger result from dropping either one.
+    - Return the entry for the two complete strings.
   timeComplexity: O(m · n)
   spaceComplexity: O(m · n)
 tests:

@@ -1,7 +1,6 @@
 statement: >-
-  Cross out as few numbers of `nums` as you can, so that the rest are
-  **strictly increasing** from left to right. How many remain? The array is
-  never empty.
+  Return the length of the longest **strictly increasing** subsequence of the non-empty array
+  `nums`. A subsequence keeps the order of the elements but may skip any of them.
 code: |
   int lengthOfLIS(int[] nums) {
     // tails[i]: least last value of a
@@ -27,19 +26,26 @@ code: |
 blanks:
   - id: b1
     answer: 'low < high'
-    explanation: The upper bound starts past the filled tails, so it must never be probed itself.
+    explanation: >-
+      `high` starts one index past the filled entries, so the search must stop when the bounds meet.
   - id: b2
     answer: 'tails[mid] < num'
-    explanation: A number can extend only a subsequence that ends strictly below it.
+    explanation: >-
+      A number extends only a subsequence whose last value is strictly smaller, so an equal tail is
+      replaced instead.
   - id: b3
     answer: 'high = mid'
-    explanation: This tail might be the very one to replace, so it remains a candidate.
+    explanation: >-
+      This tail may be the first one that is at least `num`, so `mid` must remain a candidate.
   - id: b4
     answer: 'tails[low] = num'
-    explanation: The number becomes the best known ending for the length that the search located.
+    explanation: >-
+      `num` is now the smallest last value of any increasing subsequence of length `low + 1`.
   - id: b5
     answer: 'low == size'
-    explanation: Landing beyond all existing tails means that the longest subsequence just grew.
+    explanation: >-
+      The search ends past the filled entries only if `num` exceeds every tail, which extends the
+      longest subsequence.
 distractors:
   - 'low <= high'
   - 'tails[mid] <= num'
@@ -49,14 +55,14 @@ distractors:
 approach:
   question: Between two increasing subsequences of equal length, which is worth remembering?
   concept: >-
-    The one with the lower ending accepts every continuation that the other
-    does, so one ending per length is enough. Those endings rise with length,
-    and that makes them searchable in logarithmic time.
+    A subsequence with a smaller last value, or tail, can be extended by every number that extends
+    the other, so one tail per length is enough. The tails are sorted, so each of the n numbers
+    needs one binary search.
   steps:
-    - Maintain the lowest ending seen for each length.
-    - For a new number, binary search for the first ending that is not below it.
-    - Overwrite that ending, or append the number if it tops them all.
-    - The count of stored endings is the length you need.
+    - Store the smallest tail seen for each length.
+    - For each number, binary search for the first tail that is not smaller.
+    - Replace that tail, or append the number if there is none.
+    - Return the number of stored tails.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

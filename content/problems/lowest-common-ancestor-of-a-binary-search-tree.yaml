@@ -1,7 +1,7 @@
 statement: >-
-  Follow the routes from `root` down to two separate nodes `p` and `q` of a binary search tree with
-  no repeated keys. Name the last node that lies on both routes, which might be `p` or `q`. Either
-  of them may hold the smaller key.
+  `p` and `q` are different nodes of a binary search tree with unique values, and either may be the
+  smaller. Return their **lowest common ancestor**: the deepest node whose subtree, itself included,
+  contains both. Examples give the tree level by level, and single nodes by value.
 code: |
   TreeNode lowestCommonAncestor(
       TreeNode root,
@@ -22,18 +22,22 @@ code: |
 blanks:
   - id: b1
     answer: 'Math.min(p.val, q.val)'
-    explanation: The targets come in no promised order, so the lesser key has to be worked out.
+    explanation: >-
+      `p` is not guaranteed to be the smaller node, so the lower value has to be computed.
   - id: b2
     answer: 'Math.max(p.val, q.val)'
-    explanation: The greater key closes the interval in which the key of the ancestor must fall.
+    explanation: >-
+      Either node may hold the larger value, which is the upper bound for the ancestor's value.
   - id: b3
     answer: 'high < node.val'
-    explanation: If even the greater target is below this key, both routes turn left.
+    explanation: >-
+      If even the larger value is strictly less than this node's, both targets are in the left
+      subtree.
   - id: b4
     answer: 'low > node.val'
     explanation: >-
-      Both routes turn right only when the lesser target is strictly above, as equality means one
-      has arrived.
+      Both targets are in the right subtree only if the smaller is strictly greater, as equality
+      means that this node is a target.
 distractors:
   - 'p.val'
   - 'q.val'
@@ -41,16 +45,16 @@ distractors:
   - 'low >= node.val'
   - 'low < node.val'
 approach:
-  question: At which node would the searches for the two keys part ways?
+  question: At which node do the search paths for the two values diverge?
   concept: >-
-    Two lookups take the same turns for as long as both keys are on the same side of the current
-    one. The first key that falls between them, ends included, is where the shared route finishes,
-    so no subtree needs exploring.
+    The searches for both values follow the same path while both are on the same side of the current
+    node. The first node whose value lies between them, inclusive, is the ancestor, so one descent
+    of at most the tree height h finds it.
   steps:
-    - Put the two keys in order.
-    - Descend to the left while both are smaller than the current key.
-    - Descend to the right while both are larger.
-    - Settle on the first node where neither holds.
+    - Determine the smaller and the larger target value.
+    - Go left while both are smaller than the current value.
+    - Go right while both are larger.
+    - Return the first node where neither holds.
   timeComplexity: O(h)
   spaceComplexity: O(1)
 judge:

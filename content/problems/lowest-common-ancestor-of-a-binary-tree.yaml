@@ -1,6 +1,7 @@
 statement: >-
-  Two different nodes, `p` and `q`, both belong to a binary tree whose values are unique. Identify
-  the deepest node that has both in its subtree. A node's subtree includes the node itself.
+  Return the **lowest common ancestor** of two different nodes `p` and `q` in a binary tree: the
+  deepest node whose subtree, itself included, contains both. Both nodes exist, and values are
+  unique. Examples list the tree level by level and identify nodes by value.
 code: |
   TreeNode lowestCommonAncestor(
       TreeNode root,
@@ -27,38 +28,38 @@ blanks:
   - id: b1
     answer: 'root == p || root == q'
     explanation: >-
-      Meeting either target ends the descent, for if the other lies below, this one is the ancestor
-      anyway.
+      The search can stop at either target, because if the other is below it, this node is the
+      ancestor.
   - id: b2
     answer: 'root.right'
     explanation: >-
-      Values give no hint of where a target is, so the second branch needs searching as well.
+      The values are not ordered, so the right subtree must be searched as well as the left.
   - id: b3
     answer: 'left == null'
     explanation: >-
-      When the first branch comes back with nothing, the finding of the second is passed up
+      If the left subtree contains neither target, the result of the right subtree is returned
       unchanged.
   - id: b4
     answer: 'right == null'
     explanation: >-
-      The first finding stands alone only if the second branch is bare; otherwise the targets split
-      here.
+      The left result is the answer only if the right subtree has no target; otherwise each side has
+      one, and `root` is the ancestor.
 distractors:
   - 'root == p && root == q'
   - 'root.left'
   - 'left != null'
   - 'right != null'
 approach:
-  question: What does it mean when both branches of a node report a find?
+  question: What does it mean when each subtree of a node contains one target?
   concept: >-
-    Let each subtree report a target that it contains, or their ancestor if it contains both. The
-    two reports travel upward separately until they reach the same node, and that meeting point is
-    then relayed to the top.
+    Each call returns the target that its subtree contains, or their ancestor if it contains both.
+    The node that receives a result from both children is therefore the lowest common ancestor. At
+    most all n nodes are visited, with recursion as deep as the tree height h.
   steps:
-    - Report nothing from an empty branch, and report a target on sight.
-    - Gather the reports of both children.
-    - Forward a lone report as it is.
-    - With two reports in hand, name the current node.
+    - Return null for an empty subtree, and the node itself for a target.
+    - Search both subtrees recursively.
+    - If only one search finds a node, return that node.
+    - If both do, return the current node.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 judge:

@@ -1,6 +1,7 @@
 statement: >-
-  Count the nodes on the longest downward route from `root` to a leaf of a binary tree. A lone node
-  has depth 1, and a tree without nodes has depth 0.
+  Return the **maximum depth** of a binary tree: the number of nodes on the longest path from `root`
+  down to a leaf. An empty tree has depth 0. In the example, nodes appear level by level and `null`
+  is a missing child.
 code: |
   int maxDepth(TreeNode root) {
     if ({{b1}}) {
@@ -8,34 +9,39 @@ code: |
     }
     int left = maxDepth(root.left);
     int right = maxDepth(root.right);
-    int below = {{b2}};
+    int childDepth =
+        {{b2}};
     return {{b3}};
   }
 blanks:
   - id: b1
     answer: 'root == null'
-    explanation: Only an absent subtree has no depth, as even a leaf is one level tall.
+    explanation: >-
+      Only an empty subtree has depth 0, as a node without a left child still counts and may have a
+      right child.
   - id: b2
     answer: 'Math.max(left, right)'
-    explanation: A route can follow just one child, and the taller side makes it longest.
+    explanation: >-
+      A downward path continues through only one child, so the deeper subtree gives the longest
+      path.
   - id: b3
-    answer: 'below + 1'
-    explanation: The current node adds a level on top of whatever hangs under it.
+    answer: 'childDepth + 1'
+    explanation: The current node adds one level to the depth of its deeper subtree.
 distractors:
   - 'root.left == null'
   - 'Math.min(left, right)'
   - 'left + right'
-  - 'below'
+  - 'childDepth'
 approach:
-  question: >-
-    Suppose both children told you their depths: what would yours be?
+  question: Given the depths of both subtrees, what is the depth of the tree?
   concept: >-
-    The longest route from any node continues through its taller subtree. That defines depth in
-    terms of smaller copies of the same problem, and the calls nest only as deep as the height h.
+    The longest path from any node continues through its deeper subtree, which defines depth
+    recursively. There is one call for each of the n nodes, and the calls nest only as deep as the
+    tree height h.
   steps:
-    - Give a missing subtree a depth of zero.
-    - Ask each child how deep it goes.
-    - Pick the greater reply and count the current node too.
+    - Return zero for an empty subtree.
+    - Compute the depths of both subtrees recursively.
+    - Take the larger depth and count the current node too.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 tests:

@@ -1,8 +1,7 @@
 statement: >-
-  Job `i` runs from `startTime[i]` until the later `endTime[i]` and pays
-  `profit[i]`. Earn the most that you can while doing one job at a time. You may
-  start a job the moment another ends. Times and profits are positive, and the
-  total fits in an `int`.
+  Job `i` runs from `startTime[i]` to the later `endTime[i]` and earns `profit[i]`. Return the
+  maximum total profit of jobs that **do not overlap**. A job may start exactly when another ends.
+  Times and profits are positive, and the total fits in an `int`.
 code: |
   int jobScheduling(int[] startTime,
       int[] endTime, int[] profit) {
@@ -14,7 +13,7 @@ code: |
     }
     Arrays.sort(jobs,
         (a, b) -> {{b1}});
-    // Time to maximum profit by then.
+    // End time -> best profit by then.
     TreeMap<Integer, Integer> dp =
         new TreeMap<>();
     {{b2}};
@@ -22,7 +21,7 @@ code: |
     for (int[] job : jobs) {
       int start = job[0];
       int end = job[1];
-      int pay = job[2];
+      int jobProfit = job[2];
       int time = {{b3}};
       int take = {{b4}};
       best = Math.max(best, take);
@@ -33,16 +32,22 @@ code: |
 blanks:
   - id: b1
     answer: 'a[1] - b[1]'
-    explanation: In order of finishing, every job that could precede this one has been priced already.
+    explanation: >-
+      Sorting by end time ensures that every job that can precede this one is already processed.
   - id: b2
     answer: 'dp.put(0, 0)'
-    explanation: A job with no predecessor still needs an entry to find, and that entry must be worth nothing.
+    explanation: >-
+      A job with no compatible earlier job still needs a key to find, and the profit at that key is
+      0.
   - id: b3
     answer: 'dp.floorKey(start)'
-    explanation: Back-to-back jobs are allowed, so the lookup has to include a finish at this very moment.
+    explanation: >-
+      A job may start exactly when another ends, so the lookup must include a key equal to `start`.
   - id: b4
-    answer: 'dp.get(time) + pay'
-    explanation: This job's pay stacks only on money earned before it begins.
+    answer: 'dp.get(time) + jobProfit'
+    explanation: >-
+      Only profit earned by this job's start can be added, whereas `best` may include overlapping
+      jobs.
   - id: b5
     answer: 'dp.put(end, best)'
     explanation: Later lookups read just one entry, so it must also cover schedules that skip this job.
@@ -50,21 +55,20 @@ distractors:
   - 'a[0] - b[0]'
   - 'dp.put(0, profit[0])'
   - 'dp.lowerKey(start)'
-  - 'best + pay'
+  - 'best + jobProfit'
   - 'dp.put(end, take)'
 approach:
   question: If you commit to a job, how much could you have earned before it begins?
   concept: >-
-    Unequal pay defeats the usual greedy rule for intervals, so each job needs a
-    real comparison between accepting and declining it. Earnings by a deadline
-    never fall as the deadline moves later, which lets one ordered lookup stand
-    for all compatible schedules.
+    Different profits make the greedy rule for intervals fail, so dynamic programming compares
+    taking and skipping each job. The best profit never decreases over time, so each of the n jobs
+    needs only one sorted map lookup at its start time.
   steps:
-    - Arrange the jobs by when they finish.
-    - Seed a sorted map of deadlines with zero earnings.
-    - Price a job as its pay plus the record at the latest deadline not after its start.
-    - Weigh that against the top earnings without it.
-    - File the winner under the job's finishing time.
+    - Sort the jobs by end time.
+    - Initialize a sorted map with zero profit at time zero.
+    - Add each job's profit to the entry at the latest time not after its start.
+    - Compare that with the best profit without the job.
+    - Store the larger value under the job's end time.
   timeComplexity: O(n log n)
   spaceComplexity: O(n)
 tests:

@@ -1,8 +1,9 @@
 statement: >-
-  The width of a tree level runs from its leftmost node to its rightmost, **including the gaps**
-  between them where a completely filled level would have nodes. Measure the widest level of a
-  non-empty binary tree. No width overflows an `int`.
+  Return the maximum width among the levels of a non-empty binary tree. A level's width counts the
+  positions from its leftmost to its rightmost node, **including empty positions** between them, and
+  fits in an `int`. The example lists nodes level by level, with `null` for a missing child.
 code: |
+  // Leftmost index of each level.
   List<Integer> starts =
       new ArrayList<>();
 
@@ -31,23 +32,24 @@ blanks:
   - id: b1
     answer: 'depth == starts.size()'
     explanation: >-
-      A level has no entry until its first visitor, and going left first makes that visitor the
-      leftmost.
+      The list has one entry per level reached so far, so this holds only for the first node visited
+      on a level, which is its leftmost.
   - id: b2
     answer: 'starts.get(depth)'
     explanation: >-
-      Counting from the leftmost node of the same level keeps positions small even in a very deep
-      tree.
+      Width is measured from the leftmost node of the same level, which need not have index 0.
   - id: b3
     answer: '2 * offset'
     explanation: >-
-      Every slot before the parent, filled or not, accounts for two slots on the level below.
+      Each position before the parent, empty or not, accounts for two positions on the next level.
   - id: b4
     answer: '2 * offset + 1'
-    explanation: A right child takes the slot after its sibling, whether or not that sibling exists.
+    explanation: >-
+      A right child is one position after the left child, whether or not the left child exists.
   - id: b5
     answer: 'offset + 1'
-    explanation: A span includes both of its ends, so it is one more than the distance between them.
+    explanation: >-
+      The width counts both end nodes, so it is one more than the distance from the leftmost node.
 distractors:
   - 'depth > starts.size()'
   - 'starts.isEmpty()'
@@ -57,15 +59,15 @@ distractors:
 approach:
   question: How can you count the gaps in a level without storing them?
   concept: >-
-    Number the slots of each level as a binary heap would, doubling the position at every step down.
-    Gaps then use up numbers without using memory, and any width is a subtraction away. Only one
-    starting position is kept for each of the h levels.
+    Index the positions of each level as in a binary heap, doubling the index at every step down.
+    Empty positions then use indexes but no memory, and each of the n nodes needs one subtraction.
+    Only the leftmost index is stored for each of the h levels.
   steps:
-    - Explore depth first, left before right, carrying a slot number.
-    - Note the first slot number seen on each level.
-    - Express every node as a distance from that first slot.
+    - Traverse depth first, left before right, passing each node its index.
+    - Store the first index seen on each level.
+    - Compute the distance of each node from that index.
     - Double the distance for a left child, and add one more for a right child.
-    - Bubble up the longest span encountered.
+    - Return the largest width found in the subtree.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 tests:

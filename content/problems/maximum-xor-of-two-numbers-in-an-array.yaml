@@ -1,7 +1,6 @@
 statement: >-
-  Choose two entries of `nums`, possibly the same one twice, so that their
-  bitwise XOR is as large as it can be, and return that XOR. You will get one
-  or more entries, none of them negative.
+  Return the maximum value of `nums[i] ^ nums[j]`, the **bitwise XOR** of two elements, where `i`
+  and `j` may be equal. `nums` is non-empty and holds only non-negative integers.
 code: |
   static class TrieNode {
     TrieNode[] next = new TrieNode[2];
@@ -57,16 +56,21 @@ code: |
 blanks:
   - id: b1
     answer: 'node.next[bit] == null'
-    explanation: Replacing an existing branch would lose the earlier numbers stored beneath it.
+    explanation: >-
+      A child is created only if it is missing, because replacing it would lose the numbers stored
+      below it.
   - id: b2
     answer: 'bit ^ 1'
-    explanation: XOR rewards a differing digit, and this flips the lowest one without touching the other 31.
+    explanation: >-
+      XOR gives 1 for opposite bits, and this swaps 0 and 1, whereas `~bit` flips all 32 bits and is
+      negative.
   - id: b3
     answer: 'node.next[ideal] != null'
-    explanation: The preferred turn is available only if some stored number actually took it.
+    explanation: >-
+      The opposite bit can be chosen only if a stored number with the current prefix has it.
   - id: b4
     answer: '1 << i'
-    explanation: Opposite digits set this position in the result, no matter which number owns the one.
+    explanation: Opposite bits set bit `i` of the result to 1, whether `ideal` is 0 or 1.
   - id: b5
     answer: '(num >> i) & 1'
     explanation: Shifting before masking gives 0 or 1, the only valid child indexes.
@@ -78,16 +82,15 @@ distractors:
 approach:
   question: Would you ever give up a high bit of the result to win lower ones?
   concept: >-
-    One binary digit outweighs all those below it combined, so a partner can be
-    chosen greedily from the most significant end. A binary trie shows at each
-    of the b digits, 31 at most, whether a disagreeing partner is still
-    available.
+    A bit is worth more than all lower bits combined, so the best second number can be chosen
+    greedily from the most significant bit. For each of the n numbers, a binary trie shows at each
+    of the b bits, 31 at most, whether the opposite bit is available.
   steps:
-    - Locate the highest digit that any number uses.
-    - Add each number to the trie, high digits first.
-    - Descend again, steering against the number's own digits wherever a branch permits.
-    - Collect the value of every position where that worked.
-    - Remember the largest result of any descent.
+    - Find the highest set bit among all the numbers.
+    - Insert each number into the trie, most significant bit first.
+    - Descend again, choosing the opposite bit wherever that child exists.
+    - Set the result bit at every position where it did.
+    - Keep the largest XOR over all the numbers.
   timeComplexity: O(n · b)
   spaceComplexity: O(n · b)
 tests:

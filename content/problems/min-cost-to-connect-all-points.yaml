@@ -1,8 +1,7 @@
 statement: >-
-  A cable between two `[x, y]` points costs their horizontal distance plus
-  their vertical distance. What is the least you can spend so that a path joins
-  every pair? There are 1 to 500 distinct points, with coordinates from
-  -1,000,000 to 1,000,000.
+  Connecting two `[x, y]` points costs their **Manhattan distance**, `|x1 - x2| + |y1 - y2|`. Return
+  the minimum total cost to connect all the points, directly or through other points. There are 1 to
+  500 distinct points, with coordinates from -1,000,000 to 1,000,000.
 code: |
   int minCostConnectPoints(
       int[][] points) {
@@ -40,16 +39,24 @@ code: |
 blanks:
   - id: b1
     answer: 'cost[0] = 0'
-    explanation: The first point needs no cable, yet it must go through the loop so that its edges get priced.
+    explanation: >-
+      The first point joins at no cost, but the loop must still select it to compute its distances
+      to the others.
   - id: b2
     answer: 'treeSize < n'
-    explanation: The loop counts points rather than cables, and the free starting point uses one turn.
+    explanation: >-
+      The loop adds one point per iteration, including the first, so it runs `n` times for `n - 1`
+      edges.
   - id: b3
     answer: 'cost[i] < cost[next]'
-    explanation: The outside point that is cheapest to attach is always a safe choice.
+    explanation: >-
+      The cheapest edge from the tree to a point outside it always belongs to a minimum spanning
+      tree.
   - id: b4
     answer: 'Math.min(cost[i], edge)'
-    explanation: Joining takes a single cable to the nearest tree point, however far that is from the start.
+    explanation: >-
+      A point joins through one edge to its nearest tree point, so costs are not accumulated as in a
+      shortest path.
 distractors:
   - 'inTree[0] = true'
   - 'treeSize < n - 1'
@@ -57,15 +64,15 @@ distractors:
   - 'cost[next] + edge'
   - 'Math.max(cost[i], edge)'
 approach:
-  question: With some points already wired together, which cable can you buy without regret?
+  question: With some points already connected, which edge is always safe to add?
   concept: >-
-    The cheapest edge between a connected group and the rest belongs to a
-    minimum spanning tree, which is why Prim's greedy growth works. Since every
-    pair of points is an edge here, scanning an array beats maintaining a heap.
+    The cheapest edge between a connected group and the rest belongs to a minimum spanning tree,
+    which is why Prim's algorithm works. Every pair of the n points is an edge, so scanning an array
+    is faster than maintaining a heap.
   steps:
-    - Let any one point join for free.
-    - Pick the unconnected point with the lowest attachment price, and pay it.
-    - Lower the prices of outside points that are closer to this new member.
+    - Give one point a connection cost of zero.
+    - Add the outside point with the lowest cost to the tree, and its cost to the total.
+    - Lower the cost of each outside point that is closer to the added point.
     - Continue until the tree spans all the points.
   timeComplexity: O(n²)
   spaceComplexity: O(n)

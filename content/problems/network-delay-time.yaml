@@ -1,7 +1,7 @@
 statement: >-
-  Node `k` broadcasts to a network of nodes numbered 1 to `n`. Each entry
-  `[from, to, delay]` of `times` is a one-way link, with a delay from 0 to 100.
-  How long until every node has the signal? Answer -1 if one never gets it.
+  A network has nodes 1 to `n`. Each `[from, to, delay]` in `times` is a directed edge with a delay
+  from 0 to 100. A signal is sent from node `k`. Return the minimum time until every node has
+  received it, or `-1` if some node is unreachable.
 code: |
   int networkDelayTime(
       int[][] times, int n, int k) {
@@ -10,8 +10,8 @@ code: |
     for (int i = 0; i <= n; i++) {
       graph.add(new ArrayList<>());
     }
-    for (int[] link : times) {
-      graph.get({{b1}}).add(link);
+    for (int[] edge : times) {
+      graph.get({{b1}}).add(edge);
     }
     PriorityQueue<int[]> heap =
         new PriorityQueue<>(
@@ -29,10 +29,10 @@ code: |
       }
       settled.add(node);
       latest = time;
-      for (int[] link : graph.get(node)) {
+      for (int[] edge : graph.get(node)) {
         int arrival = {{b4}};
         heap.offer(
-            new int[] {link[1], arrival});
+            new int[] {edge[1], arrival});
       }
     }
     return {{b5}}
@@ -40,38 +40,45 @@ code: |
   }
 blanks:
   - id: b1
-    answer: 'link[0]'
-    explanation: A link is filed under its sender, because that is where the search will look for it.
+    answer: 'edge[0]'
+    explanation: >-
+      An adjacency list stores each directed edge under its source node, which is the first element.
   - id: b2
     answer: 'a[1] - b[1]'
-    explanation: Entries must leave the heap by arrival time, which is their second field.
+    explanation: >-
+      A heap entry is `{node, time}`, and the entry with the earliest time must be polled first.
   - id: b3
     answer: 'settled.contains(node)'
-    explanation: A node's first entry out of the heap is its fastest, making any later one stale.
+    explanation: >-
+      The first entry polled for a node has its shortest time, so any later entry for it is skipped.
   - id: b4
-    answer: 'time + link[2]'
-    explanation: The signal reaches the neighbor one link delay after it got here.
+    answer: 'time + edge[2]'
+    explanation: >-
+      The arrival time is measured from the source, so the edge's delay is added to this node's
+      time.
   - id: b5
     answer: 'settled.size() == n'
-    explanation: The last arrival only counts as the result when no node was missed.
+    explanation: >-
+      The heap is always empty here, so only the number of settled nodes shows whether all were
+      reached.
 distractors:
-  - 'link[1]'
+  - 'edge[1]'
   - 'a[0] - b[0]'
   - 'settled.add(node)'
-  - 'link[2]'
+  - 'edge[2]'
   - 'heap.isEmpty()'
 approach:
-  question: Of all the signals still in transit, which one cannot be overtaken?
+  question: Which pending arrival time can no other path improve?
   concept: >-
-    No delay is negative, so a detour can never beat the earliest pending
-    arrival. Dijkstra's algorithm uses this to finalize nodes in chronological
-    order, and the broadcast ends with the last of them.
+    No delay is negative, so no other path can improve the earliest pending arrival. Dijkstra's
+    algorithm therefore settles the V nodes in order of time, and the last one gives the result.
+    Each of the E edges adds at most one heap entry.
   steps:
-    - Group the links by the node that they leave.
-    - Schedule an arrival at the source for time zero.
-    - Process the earliest arrival, ignoring it if that node has the signal already.
-    - Schedule a new arrival across each outgoing link.
-    - Give the final accepted time, provided that the whole network was reached.
+    - Group the edges by their source node.
+    - Put the start node in a min-heap with time zero.
+    - Poll the earliest entry, skipping it if its node is already settled.
+    - Settle the node and add an entry for each outgoing edge.
+    - Return the last settled time if every node was reached.
   timeComplexity: O(V + E log E)
   spaceComplexity: O(V + E)
 tests:

@@ -1,7 +1,7 @@
 statement: >-
-  On a map of at least one cell, the character `'1'` is land and `'0'` is
-  water. Land cells that share a side belong to the same island; touching at a
-  corner is not enough. Count the islands. You may overwrite `grid`.
+  In a non-empty rectangular `grid`, the character `'1'` is land and `'0'` is water. Return the
+  number of **islands**: groups of land cells connected horizontally or vertically, not diagonally.
+  You may modify `grid`. The example shows each row as a string.
 code: |
   int numIslands(char[][] grid) {
     int rows = grid.length;
@@ -35,16 +35,21 @@ code: |
 blanks:
   - id: b1
     answer: "grid[r][c] == '1'"
-    explanation: Land that survived every earlier search starts a new island, and it is stored as a character, not a number.
+    explanation: >-
+      Land that no earlier search cleared starts a new island, and it is the character `'1'`, not
+      the number 1.
   - id: b2
     answer: 'row >= grid.length'
-    explanation: A step down from the bottom edge lands on an index equal to the height.
+    explanation: >-
+      The last valid row index is `grid.length - 1`, so an index equal to the length is already out
+      of bounds.
   - id: b3
     answer: "grid[row][col] = '0'"
     explanation: The guard recognizes only the water character, so that is what a visited cell must become.
   - id: b4
     answer: 'row, col - 1'
-    explanation: An island can bend back to the left of the cell where the scan first met it.
+    explanation: >-
+      The other three calls go down, right and up, and an island can also extend to the left.
 distractors:
   - 'grid[r][c] == 1'
   - 'row > grid.length'
@@ -54,14 +59,14 @@ distractors:
 approach:
   question: Having counted an island at one cell, how do you keep its other cells from counting?
   concept: >-
-    Each island is a connected component, and a single search from any of its
-    cells covers all of it. Erasing cells along the way makes the number of
-    searches equal to the number of islands.
+    Each island is a connected component, which one depth-first search covers entirely. Clearing
+    visited cells makes the number of searches equal the number of islands. With m rows and n
+    columns of land, the recursion can be as deep as the cell count.
   steps:
-    - Scan the map in reading order.
-    - Add one to the tally on meeting land.
-    - Turn that cell into water, along with all land joined to it by a side.
-    - Resume the scan where it paused.
+    - Scan the grid row by row.
+    - Increment the count at each remaining land cell.
+    - Set that cell and all land connected to it to water.
+    - Return the count after the last cell.
   timeComplexity: O(m · n)
   spaceComplexity: O(m · n)
 tests:

@@ -1,10 +1,10 @@
 statement: >-
-  A cut separates two adjacent letters. With how few cuts can `s`, a non-empty
-  lowercase word, be left as nothing but palindromes? A lone letter is a
-  palindrome too.
+  Return the minimum number of cuts that partition `s` into substrings that are all **palindromes**,
+  meaning that they read the same forward and backward. `s` is non-empty and lowercase, and a single
+  letter is a palindrome.
 code: |
-  // cuts[i]: result for the first i
-  // letters.
+  // cuts[i]: fewest cuts for the first
+  // i letters.
   int[] cuts;
 
   int minCut(String s) {
@@ -36,16 +36,19 @@ code: |
 blanks:
   - id: b1
     answer: 'cuts[i] = i - 1'
-    explanation: Single letters always work, and the -1 given to the empty prefix cancels the cut before a first piece.
+    explanation: >-
+      A prefix of `i` letters needs at most `i - 1` cuts, and the -1 for the empty prefix gives a
+      whole palindrome 0 cuts.
   - id: b2
     answer: 'mid, mid + 1'
     explanation: Palindromes of even length grow from two adjacent letters.
   - id: b3
     answer: 'cuts[n]'
-    explanation: Stopping one entry earlier would leave the last letter of `s` out of every piece.
+    explanation: >-
+      The array is indexed by prefix length, so the entry for the whole string is at index `n`.
   - id: b4
     answer: 'left >= 0'
-    explanation: A piece is allowed to stretch all the way to the opening letter.
+    explanation: A palindrome can start at index 0, so that index must be checked too.
   - id: b5
     answer: 'cuts[left] + 1'
     explanation: Exactly `left` letters precede this palindrome, and one more cut separates it from them.
@@ -56,18 +59,17 @@ distractors:
   - 'left > 0'
   - 'cuts[left]'
 approach:
-  question: Which palindromes could serve as the final piece of a prefix?
+  question: Which palindromes could be the last substring of a prefix's partition?
   concept: >-
-    An optimal partition is a shorter optimal partition followed by one
-    palindrome. Expanding around centers lists every palindrome without a table,
-    and taking the centers from left to right guarantees that the prefix before
-    each one is already solved.
+    An optimal partition is a shorter optimal partition followed by one palindrome. Expanding around
+    centers from left to right finds every palindrome after the prefix before it is solved. A string
+    of n letters has about 2n centers, each with at most n expansions.
   steps:
-    - Assume at first that every prefix is chopped into single letters.
-    - Grow outward from each letter and each gap while the ends mirror each other.
-    - Try each palindrome found as the last piece of the prefix that it ends.
-    - Adopt it if it lowers that prefix's count.
-    - The longest prefix carries the overall minimum.
+    - Initialize each prefix with the cuts that split it into single letters.
+    - Expand from each letter and each adjacent pair while the two ends are equal.
+    - Try each palindrome found as the last substring of the prefix that it ends.
+    - Keep the lower number of cuts for that prefix.
+    - Return the count for the full-length prefix.
   timeComplexity: O(n²)
   spaceComplexity: O(n)
 tests:

@@ -1,7 +1,6 @@
 statement: >-
-  Two players share out all of `nums`, with each number going to exactly one of
-  them. Is there a deal that gives both the same sum? The array holds 1 to 200
-  numbers, each from 1 to 100.
+  Return `true` if `nums` can be partitioned into two subsets with **equal sums**, with each element
+  in exactly one subset. The array holds 1 to 200 integers, each from 1 to 100.
 code: |
   boolean canPartition(int[] nums) {
     int total = Arrays.stream(nums).sum();
@@ -25,13 +24,17 @@ blanks:
     explanation: An odd total has no equal halves, and integer division would hide that.
   - id: b2
     answer: 'dp[0] = true'
-    explanation: Until a number is dealt, the empty subset is the only one available.
+    explanation: >-
+      The empty subset has sum 0, which is the only reachable sum before any number is processed.
   - id: b3
     answer: 's = half; s >= x; s--'
-    explanation: Going downward reads only sums made without this number, so it is never spent twice.
+    explanation: >-
+      Iterating downward reads only sums made without `x`, so it is used at most once, and the range
+      includes `x` itself.
   - id: b4
     answer: 'dp[s] |= dp[s - x]'
-    explanation: Taking the number opens new sums, but those reachable without it must be preserved.
+    explanation: >-
+      A sum is reachable with `x` or without it, so an existing `true` must not be overwritten.
 distractors:
   - 'nums.length % 2 != 0'
   - 'dp[nums[0]] = true'
@@ -39,17 +42,16 @@ distractors:
   - 's = half; s > x; s--'
   - 'dp[s] = dp[s - x]'
 approach:
-  question: If one player's share is right, does the other's need checking?
+  question: If one subset sums to half the total, what must the rest sum to?
   concept: >-
-    Whatever is left after picking half the total is the other half, so this is
-    a 0/1 knapsack with an exact target. Subsets with equal sums are
-    interchangeable, and tracking the sums is far cheaper than listing the
-    subsets.
+    If a subset sums to half the total, so do the remaining elements, which makes this a 0/1
+    knapsack with an exact target. Only the reachable sums matter, so each of the n numbers updates
+    one array whose length is about half the total of all numbers.
   steps:
-    - Rule out a total that cannot be halved.
-    - Begin with zero as the one attainable sum.
-    - Offer each number to the attainable sums, from the highest down, and mark the results.
-    - Ask whether half the total got marked.
+    - Reject an odd total.
+    - Begin with zero as the only reachable sum.
+    - For each number, go through the sums from high to low and mark those that it makes reachable.
+    - Return whether half the total is reachable.
   timeComplexity: O(n · total)
   spaceComplexity: O(total)
 tests:

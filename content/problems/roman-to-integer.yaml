@@ -26,13 +26,16 @@ code: |
 blanks:
   - id: b1
     answer: 'i + 1 < n'
-    explanation: The closing symbol has no successor to look at, so it is compared with zero.
+    explanation: >-
+      The last symbol has no successor, so reading index `i + 1` there would be out of bounds.
   - id: b2
     answer: 'value < next'
-    explanation: Equal neighbors such as `XX` still add, which makes the comparison strict.
+    explanation: >-
+      A symbol is subtracted only before a strictly larger one, as equal neighbors such as `XX` add.
   - id: b3
     answer: 'total -= value'
-    explanation: Deduct just this symbol, because the larger one gets added on its own turn.
+    explanation: >-
+      Only this symbol is subtracted, because the larger one is added in the next iteration.
 distractors:
   - 'i < n'
   - 'value <= next'
@@ -41,9 +44,9 @@ distractors:
 approach:
   question: How far ahead must you look to know whether a symbol adds or subtracts?
   concept: >-
-    Symbols never rise in a valid numeral, except inside a subtractive pair. A
-    glance at the following symbol therefore settles each sign, and the six
-    special pairs need no table of their own.
+    Symbol values never increase in a valid numeral, except within a subtractive pair. Comparing
+    each of the n symbols with its successor therefore determines its sign, and the six subtractive
+    pairs need no table of their own.
   steps:
     - Translate a symbol and its successor through the map.
     - Count the symbol as negative when the successor is worth more.

@@ -1,10 +1,9 @@
 statement: >-
-  Each cell of a non-empty crate is vacant (`0`), a fresh orange (`1`) or a
-  rotten one (`2`). Every minute, rot spreads to the oranges directly above,
-  below and beside it. After how many minutes is nothing fresh? Use -1 if an
-  orange stays fresh forever.
+  Each cell of a non-empty rectangular `grid` is empty (`0`), a fresh orange (`1`) or a rotten
+  orange (`2`). Every minute, fresh oranges horizontally or vertically adjacent to a rotten one
+  become rotten. Return the minutes until no fresh orange remains, or `-1` if that never happens.
 code: |
-  int[][] moves = {
+  int[][] directions = {
     {1, 0}, {-1, 0}, {0, 1}, {0, -1}
   };
 
@@ -28,9 +27,9 @@ code: |
       int size = queue.size();
       for (int i = 0; {{b2}}; i++) {
         int[] cell = queue.poll();
-        for (int[] move : moves) {
-          int r = cell[0] + move[0];
-          int c = cell[1] + move[1];
+        for (int[] dir : directions) {
+          int r = cell[0] + dir[0];
+          int c = cell[1] + dir[1];
           if (r < 0 || r >= m) continue;
           if (c < 0 || c >= n) continue;
           if ({{b3}}) {
@@ -48,19 +47,26 @@ code: |
 blanks:
   - id: b1
     answer: 'fresh > 0'
-    explanation: The last oranges to spoil are still queued, and processing them would add an idle minute.
+    explanation: >-
+      The last oranges to rot are still in the queue, and processing them would count one minute too
+      many.
   - id: b2
     answer: 'i < size'
-    explanation: One minute covers only the oranges that were waiting when it began, while the queue keeps changing.
+    explanation: >-
+      One minute covers only the oranges queued when it began, and the queue's size changes during
+      the loop.
   - id: b3
     answer: 'grid[r][c] != 1'
-    explanation: Rot neither crosses a vacant cell nor infects an orange twice.
+    explanation: Only a fresh orange can rot, so empty cells must be skipped as well as rotten ones.
   - id: b4
     answer: 'fresh--'
-    explanation: Updating the count at each infection saves rescanning the crate.
+    explanation: >-
+      One fresh orange has just rotted, whereas time advances once per level and not per orange.
   - id: b5
     answer: 'fresh == 0'
-    explanation: Any orange still good when the spread stops is cut off from all rot.
+    explanation: >-
+      A fresh orange that remains after the search is unreachable, and the queue may be non-empty
+      even on success.
 distractors:
   - 'fresh >= 0'
   - 'i < queue.size()'
@@ -68,17 +74,17 @@ distractors:
   - 'minutes++'
   - 'queue.isEmpty()'
 approach:
-  question: How do you simulate several outbreaks advancing at the same pace?
+  question: How do you search from several starting cells at the same time?
   concept: >-
-    An orange spoils at its distance from the nearest rotten one. Breadth-first
-    search seeded with all sources at once visits cells by exactly that
-    distance, so each level of the search is one tick of the clock.
+    An orange rots after as many minutes as its shortest path from a rotten one. Multi-source
+    breadth-first search visits cells in that order, one level per minute. In a grid of m rows and n
+    columns, each cell is enqueued at most once.
   steps:
-    - Survey the crate, queueing rotten oranges and counting good ones.
-    - Let the current batch infect its neighbors, which form the next batch.
-    - Advance the clock once per batch.
-    - Halt when there is nothing left to infect, or no way to reach it.
-    - Trust the clock only if no good orange survived.
+    - Enqueue all rotten oranges and count the fresh ones.
+    - For each orange of the current level, mark its fresh neighbors rotten and enqueue them.
+    - Add one minute per level.
+    - Stop when no fresh orange remains or the queue is empty.
+    - Return the minutes, or -1 if a fresh orange remains.
   timeComplexity: O(m · n)
   spaceComplexity: O(m · n)
 tests:

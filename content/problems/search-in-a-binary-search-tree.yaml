@@ -1,7 +1,7 @@
 statement: >-
-  Look up `val` in a binary search tree, where smaller keys lie to the left of each node and larger
-  keys to the right. The result is the matching node with its subtree, or `null` (an empty tree) if
-  the key is not stored.
+  In a **binary search tree**, each node's left subtree holds smaller values and its right subtree
+  holds larger ones. Return the node whose value is `val`, or `null` if there is none. Examples show
+  the tree and the returned subtree level by level, with `[]` for `null`.
 code: |
   TreeNode searchBST(
       TreeNode root, int val) {
@@ -20,13 +20,14 @@ blanks:
   - id: b1
     answer: 'node != null'
     explanation: >-
-      A failed lookup walks off the tree, and this guard has to run before any key is read.
+      A search for a missing value ends at `null`, so this check must come before `node.val` is
+      read.
   - id: b2
     answer: 'node.val != val'
-    explanation: The walk goes on only as long as the key in hand is the wrong one.
+    explanation: The search continues only while the current node does not hold the target value.
   - id: b3
     answer: 'val < node.val'
-    explanation: A key below the current one can be stored nowhere but in the left subtree.
+    explanation: A value smaller than the current node's can only be in its left subtree.
 distractors:
   - 'node.left != null'
   - 'node.val == val'
@@ -35,14 +36,14 @@ distractors:
 approach:
   question: How much of the tree does a single comparison eliminate?
   concept: >-
-    Each key separates its descendants into smaller and larger, so one comparison dismisses a whole
-    subtree. The lookup traces a single downward route, no longer than the height h, and never has
-    to backtrack.
+    Each node separates its descendants into smaller and larger values, so one comparison eliminates
+    a whole subtree. The search follows one downward path, no longer than the tree height h, and
+    never backtracks.
   steps:
-    - Stand on the root.
-    - Halt on the sought key, or when no node is underfoot.
-    - Turn left for a smaller key and right for a larger one.
-    - Wherever you halted is the result.
+    - Start the search at the root.
+    - Stop at the target value or at a missing child.
+    - Go left if the target is smaller, and right if it is larger.
+    - Return the node where the search stopped, which may be null.
   timeComplexity: O(h)
   spaceComplexity: O(1)
 tests:

@@ -1,8 +1,7 @@
 statement: >-
-  A binary tree has to travel as text. `serialize` turns it into one string,
-  and `deserialize` rebuilds the same shape and values from that string alone.
-  Values may repeat or be negative, and the tree may be empty. The example
-  shows a round trip.
+  Implement `serialize`, which encodes a binary tree as a string, and `deserialize`, which rebuilds
+  the same tree from that string. Values may repeat or be negative, and the tree may be empty. The
+  example shows a tree before and after both calls, level by level, with `null` for a missing child.
 code: |
   class Codec {
     String serialize(TreeNode root) {
@@ -46,37 +45,43 @@ code: |
 blanks:
   - id: b1
     answer: 'tokens.add("#")'
-    explanation: A visible marker for each missing child is what records the shape.
+    explanation: >-
+      Each missing child needs a marker to record the structure, and `split` would drop trailing
+      empty strings.
   - id: b2
     answer: 'node.left'
-    explanation: The reader builds the left subtree from the tokens that directly follow a value.
+    explanation: >-
+      `readTree` builds the left subtree from the tokens directly after a value, so it must be
+      written first.
   - id: b3
     answer: 'node.right'
     explanation: Whichever subtree is written second comes back as the right child.
   - id: b4
     answer: 'data.split(",")'
-    explanation: Cutting at the separator keeps a value such as `-15` in one piece.
+    explanation: Splitting on the comma keeps a value such as `-15` in one token.
   - id: b5
     answer: 'tokens.poll()'
-    explanation: All calls share one queue, so consuming a token moves every one of them forward.
+    explanation: >-
+      All calls share one queue, so each must remove its token or the next call would read it again.
   - id: b6
     answer: 'token.equals("#")'
-    explanation: Splitting creates new strings, which match the marker by content but not by reference.
+    explanation: >-
+      `split` creates new strings, so they must be compared by content, whereas `==` compares
+      references.
 distractors:
   - 'tokens.add("")'
   - 'data.split("")'
   - 'tokens.peek()'
   - 'token == "#"'
 approach:
-  question: What does a preorder listing lack that would pin down a single tree?
+  question: What must be added to a preorder traversal for it to identify exactly one tree?
   concept: >-
-    Values alone do not say where a subtree ends, but markers for absent
-    children do. With them, the decoder can replay the encoder's recursion call
-    for call, and needs neither lengths nor lookahead.
+    Values alone do not show where a subtree ends, but markers for missing children do, so decoding
+    can use the same recursion as encoding. A tree of n nodes produces n values and n + 1 markers.
   steps:
-    - Emit each value before its two subtrees, and a marker for every absent child.
+    - Write each value before its two subtrees, and a marker for every missing child.
     - Join the tokens with a separator that no number contains.
-    - To decode, break the text up again and queue the pieces.
+    - To decode, split the string and put the tokens in a queue.
     - Read a marker as an empty subtree.
     - Read a number as a node whose children are the next two subtrees.
   timeComplexity: O(n)

@@ -1,6 +1,7 @@
 statement: >-
-  Imagine folding a binary tree along a vertical line through `root`, which is never `null`. Tell
-  whether the two sides would coincide exactly, in shape as well as in values.
+  Return `true` if a non-empty binary tree is **symmetric**: its left and right subtrees are mirror
+  images, in both structure and values. Trees are written level by level, and `null` stands for a
+  missing child.
 code: |
   boolean isSymmetric(TreeNode root) {
     return isMirror(
@@ -19,27 +20,30 @@ code: |
 blanks:
   - id: b1
     answer: 'a == null || b == null'
-    explanation: Values cannot be read once even one of the two sides is missing.
+    explanation: >-
+      If either node is `null`, comparing their values would throw a `NullPointerException`.
   - id: b2
     answer: 'a == b'
-    explanation: Two gaps reflect each other, but a gap facing a node does not.
+    explanation: At least one of the two is `null` here, so they match only if both are.
   - id: b3
     answer: 'b.right'
-    explanation: The fold brings the two outer children together.
+    explanation: >-
+      The left child of `a` mirrors the right child of `b`, as these are the two outer children.
   - id: b4
     answer: 'b.left'
-    explanation: The inner children, nearest the fold, make up the remaining pair.
+    explanation: >-
+      The right child of `a` mirrors the left child of `b`, as these are the two inner children.
 distractors:
   - 'a == null'
   - 'a != b'
   - 'true'
   - 'a.right'
 approach:
-  question: Which node lands on which when the tree is folded?
+  question: Which pairs of nodes must be equal in a symmetric tree?
   concept: >-
-    Symmetry is a property of two subtrees taken together, not of either alone. They reflect each
-    other when their roots agree and their children match crosswise, so the recursion moves through
-    both at once in opposite directions.
+    Two subtrees are mirror images when their roots are equal and the left child of each mirrors the
+    right child of the other. The recursion compares each of the n nodes once and nests no deeper
+    than the tree height h.
   steps:
     - Begin with the two children of the root as a pair.
     - If a member of the pair is absent, require the other to be absent too.

@@ -1,6 +1,7 @@
 statement: >-
-  Do two different nodes of this binary search tree add up to `k`? The tree has
-  at least one node, and its values are distinct, between -10,000 and 10,000.
+  Return `true` if two different nodes of a binary search tree have values that sum to `k`. The tree
+  is non-empty, and its values are distinct, from -10,000 to 10,000. Each example lists the tree
+  level by level.
 code: |
   List<Integer> values =
       new ArrayList<>();
@@ -35,28 +36,33 @@ blanks:
     explanation: Letting the pointers meet would pair a node with itself.
   - id: b2
     answer: 'low++'
-    explanation: The smallest value falls short even with the largest partner, so it belongs to no pair.
+    explanation: >-
+      The smallest value is too small even with the largest one, so only advancing `low` can raise
+      the sum.
   - id: b3
     answer: 'high--'
-    explanation: An overshoot can only be repaired by giving up the largest remaining value.
+    explanation: >-
+      The largest value is too large even with the smallest one, so it cannot be in any pair.
   - id: b4
     answer: 'node.left'
-    explanation: Everything smaller than a node has to enter the list ahead of it.
+    explanation: >-
+      Visiting the left subtree first adds the smaller values before this one, which keeps the list
+      sorted.
 distractors:
   - 'low <= high'
   - 'high++'
   - 'low--'
   - 'node.right'
 approach:
-  question: Which familiar array problem is hiding inside this tree?
+  question: Which array problem does this become after an inorder traversal?
   concept: >-
-    Flattened in order, a search tree is a sorted list that cost nothing to
-    sort. The sum of its two extremes then tells you which extreme is useless,
-    and each comparison discards one value for good.
+    An inorder traversal of a binary search tree lists its n values in ascending order. Two pointers
+    at the ends of that list then solve Two Sum, because each comparison with the target eliminates
+    one value.
   steps:
     - Copy the tree into a list with an inorder traversal.
-    - Add the smallest and the largest value still in play.
-    - Drop the smallest when the sum is short, or the largest when it is over.
+    - Add the smallest and the largest remaining values.
+    - Discard the smallest if the sum is too small, or the largest if it is too large.
     - Succeed on an exact sum, and fail once a single value remains.
   timeComplexity: O(n)
   spaceComplexity: O(n)

@@ -1,8 +1,7 @@
 statement: >-
-  A courier crosses a grid of `m` rows and `n` columns, from the top-left cell
-  to the bottom-right, moving only right or down. Compute the number of
-  possible routes. Both sizes are at least 1, and the result will not overflow
-  an `int`.
+  Return the number of distinct paths from the top-left to the bottom-right cell of a grid with `m`
+  rows and `n` columns, moving only right or down. Both dimensions are at least 1, and the result
+  fits in an `int`.
 code: |
   int uniquePaths(int m, int n) {
     // Routes to each cell of one row.
@@ -18,16 +17,20 @@ code: |
 blanks:
   - id: b1
     answer: 'Arrays.fill(paths, 1)'
-    explanation: Heading straight right is the sole route to any cell of the top row.
+    explanation: >-
+      The array starts as the top row, where every cell has exactly one path, moving only right.
   - id: b2
     answer: 'r < m'
-    explanation: The array is rewritten once for each row below the top.
+    explanation: Row 0 is already filled, so the loop computes rows 1 to `m - 1`.
   - id: b3
     answer: 'paths[c - 1]'
-    explanation: The cell still holds the routes from above, and lacks only those entering from the left.
+    explanation: >-
+      `paths[c]` still holds the count from the cell above, so only the count from the left is
+      added.
   - id: b4
     answer: 'paths[n - 1]'
-    explanation: By now the array describes the bottom row, and the goal is its rightmost cell.
+    explanation: >-
+      The array now holds the bottom row, and the destination is the last of its `n` columns.
 distractors:
   - 'paths[0] = 1'
   - 'r < n'
@@ -35,16 +38,15 @@ distractors:
   - 'paths[c - 1] + 1'
   - 'paths[m - 1]'
 approach:
-  question: From which cells can the courier have just arrived?
+  question: From which cells can a path enter a given cell?
   concept: >-
-    A route enters a cell from above or from the left, never both, so the two
-    counts simply add. Rows further up are not consulted again, and a single
-    array can be overwritten as you descend.
+    A path enters a cell either from above or from the left, so the two counts add. Each of the m
+    rows depends only on the previous one, so a single array of n counts can be updated in place.
   steps:
-    - Give each cell along the top edge one route.
+    - Give each cell of the top row one path.
     - Move down a row, leaving the first column as it is.
-    - Sweep rightward, increasing every count by its left neighbor's.
-    - Take the count in the corner where the last sweep ends.
+    - From left to right, increase every count by its left neighbor's.
+    - Return the last count of the bottom row.
   timeComplexity: O(m · n)
   spaceComplexity: O(n)
 tests:

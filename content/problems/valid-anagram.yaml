@@ -1,6 +1,6 @@
 statement: >-
-  Can the letters of `s` be rearranged to spell `t`, with each letter used exactly once? Both
-  strings contain nothing but the lowercase letters `a` to `z`.
+  Return `true` if `t` is an **anagram** of `s`: the same letters, each the same number of times, in
+  any order. Both strings contain only the lowercase letters `a` to `z`.
 code: |
   boolean isAnagram(String s, String t) {
     if ({{b1}}) {
@@ -22,18 +22,21 @@ blanks:
   - id: b1
     answer: 's.length() != t.length()'
     explanation: >-
-      The loops only detect a shortage, so equal lengths are what rules out unused letters.
+      The loops only detect letters that `t` has too many of, so a shorter `t` would pass without
+      this check.
   - id: b2
     answer: "counts[c - 'a']++"
     explanation: >-
-      Subtracting `'a'` maps the alphabet onto slots 0 to 25, where `s` builds up the supply.
+      Subtracting `'a'` maps each letter of `s` to an index from 0 to 25, where its occurrences are
+      counted.
   - id: b3
     answer: "counts[c - 'a']--"
-    explanation: Every letter of `t` consumes one copy from that supply.
+    explanation: Each letter of `t` cancels one occurrence of that letter in `s`.
   - id: b4
     answer: "counts[c - 'a'] < 0"
     explanation: >-
-      Reaching zero is fine, but going below it means `t` needs a copy that `s` never had.
+      A count of zero is valid, but a negative count means that `t` has more of this letter than
+      `s`.
 distractors:
   - 's.length() < t.length()'
   - 'counts[c]++'
@@ -42,13 +45,13 @@ distractors:
 approach:
   question: What stays the same about a word however you shuffle it?
   concept: >-
-    Shuffling changes positions but never how many of each letter there are. With only 26 letters, a
-    small fixed array holds that inventory, which beats sorting both strings.
+    Reordering a string does not change its letter frequencies. An array of 26 counters holds them
+    in constant space, and counting the n letters of each string is faster than sorting them.
   steps:
-    - Rule out strings of unequal size.
-    - Take stock of the letters in the first string.
-    - Spend that stock on the letters of the second.
-    - They are anagrams if no letter is overdrawn.
+    - Reject strings of different lengths.
+    - Count each letter of the first string.
+    - Decrement the count for each letter of the second.
+    - They are anagrams if no count becomes negative.
   timeComplexity: O(n)
   spaceComplexity: O(1)
 tests:

@@ -1,7 +1,7 @@
 statement: >-
-  Check that a binary tree obeys the search tree rule: each node is **strictly** greater than
-  everything in its left subtree and strictly less than everything in its right. Any `int` can occur
-  as a value, the extremes included.
+  Return `true` if a binary tree is a valid binary search tree: each node is **strictly** greater
+  than every value in its left subtree and strictly less than every value in its right. Values can
+  be any `int`, including the smallest and largest. The examples list nodes level by level.
 code: |
   boolean isValidBST(TreeNode root) {
     return checkRange(root,
@@ -27,20 +27,23 @@ blanks:
   - id: b1
     answer: 'Long.MIN_VALUE'
     explanation: >-
-      The opening bound must lie beneath every `int`, or a node holding the lowest one would be
-      refused.
+      The bounds are exclusive, so the lower one must be below every `int` to accept a node holding
+      `Integer.MIN_VALUE`.
   - id: b2
     answer: 'val <= min || val >= max'
     explanation: >-
-      Touching either bound would duplicate an ancestor, which is as invalid as crossing it.
+      Violating either bound is invalid, and so is equaling one, which would duplicate an ancestor's
+      value.
   - id: b3
     answer: 'min, val'
     explanation: >-
-      Going left lowers the ceiling to this value while the inherited floor still applies.
+      In the left subtree this value becomes the upper bound, and the inherited lower bound still
+      applies.
   - id: b4
     answer: 'val, max'
     explanation: >-
-      On the right this value becomes the floor, under the ceiling that the ancestors set.
+      In the right subtree this value becomes the lower bound, and the upper bound set by the
+      ancestors still applies.
 distractors:
   - 'Integer.MIN_VALUE'
   - 'val < min || val > max'
@@ -50,13 +53,14 @@ distractors:
 approach:
   question: Is it enough for each node to be on the correct side of its parent?
   concept: >-
-    A node answers to all of its ancestors, not just the nearest. Their demands collapse into one
-    open interval, which narrows at each step down and can be passed along as two numbers.
+    A node is constrained by all of its ancestors, not just its parent. These constraints form one
+    open interval, passed down as two bounds. Each of the n nodes is checked once, and the call
+    stack grows to the tree height h.
   steps:
-    - Allow the root an interval wider than any integer.
-    - Fail a node that is not strictly inside its interval.
+    - Give the root an interval wider than the range of an integer.
+    - Reject a node that is not strictly inside its interval.
     - Split the interval at the value of the node, one part for each child.
-    - Empty subtrees always pass.
+    - Treat an empty subtree as valid.
   timeComplexity: O(n)
   spaceComplexity: O(h)
 tests:

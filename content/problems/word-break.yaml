@@ -1,7 +1,6 @@
 statement: >-
-  The non-empty string `s` has lost its spaces. Tell whether it can be split
-  into words from `wordDict` with no letter left over. A word may be used many
-  times, and none is empty.
+  Return `true` if the non-empty string `s` can be split into a sequence of words from `wordDict`,
+  with no letter left over. Dictionary words are non-empty and may be used more than once.
 code: |
   boolean wordBreak(
       String s, List<String> wordDict) {
@@ -27,19 +26,22 @@ code: |
 blanks:
   - id: b1
     answer: 'dp[0] = true'
-    explanation: The opening word needs a valid boundary in front of it, and the empty prefix provides one.
+    explanation: >-
+      The empty prefix counts as already split, which lets the first word start at index 0.
   - id: b2
     answer: 'i <= n'
     explanation: The loop runs over prefix lengths, and the longest prefix is the entire string.
   - id: b3
     answer: 'i - word.length()'
-    explanation: To finish flush with the prefix, a word has to begin its own length earlier.
+    explanation: >-
+      A word that ends a prefix of length `i` starts its own length before `i`, because that end is
+      exclusive.
   - id: b4
     answer: 'start < 0'
     explanation: Skip a word that is longer than the prefix, but not one that fills it exactly.
   - id: b5
     answer: 'dp[start]'
-    explanation: A matching word is worthless unless the text before it splits as well.
+    explanation: The word completes a split only if the `start` letters before it can be split too.
 distractors:
   - 'dp[1] = true'
   - 'i < n'
@@ -47,16 +49,16 @@ distractors:
   - 'start <= 0'
   - 'dp[i - 1]'
 approach:
-  question: At which positions could a space legally go?
+  question: Which prefixes of the string can be split into words?
   concept: >-
-    How a prefix was split has no bearing on the rest, so one flag per position
-    replaces an exponential search. Each position tries the dictionary once, at
-    a cost of its total letter count L.
+    How a prefix was split does not affect the rest, so one boolean per prefix replaces an
+    exponential search. Each of the n prefixes is compared with every word, which costs at most L,
+    the total length of the dictionary words.
   steps:
-    - Accept the front of the string as a boundary.
-    - At each later position, imagine every dictionary word ending there.
-    - Accept the position if such a word begins on a boundary and matches the text.
-    - See whether the end of the string was accepted.
+    - Mark the empty prefix as valid.
+    - For each longer prefix, try every dictionary word as its last word.
+    - Mark the prefix as valid if the word matches and the prefix before it is valid.
+    - Return the entry for the whole string.
   timeComplexity: O(n · L)
   spaceComplexity: O(n)
 tests:
