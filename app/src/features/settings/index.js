@@ -1,0 +1,3 @@
+export { PlatformTimePicker } from './components/PlatformTimePicker';
+export { useReminderSync } from './hooks/useReminderSync';
+export { SettingsScreen } from './screens/SettingsScreen';
