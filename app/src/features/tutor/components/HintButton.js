@@ -1,0 +1,47 @@
+import { HintSheetContent } from './HintSheetContent';
+import { OfflineButton } from './OfflineButton';
+import { BottomSheet, Button } from '../../../shared/components';
+import { useSheetWithAd } from '../../wallet';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { getProblemContextKey, useHints } from '../stores/hintStore';
+
+/**
+ * The "Get hint" button of `problem`, with its sheet. `getFilled()` returns the token in each blank.
+ * `onHintView` is called when a hint arrives or is shown, and `onAskQuestion` once the sheet hides.
+ */
+export function HintButton({ problem, getFilled, onHintView, onAskQuestion, style }) {
+  const isOffline = useIsOffline();
+  const hints = useHints(problem.id);
+  const { sheetProps, openSheet, closeSheet, watchAd, hasAdFailed } = useSheetWithAd();
+
+  return (
+    <>
+      {isOffline ? (
+        <OfflineButton
+          contextKey={getProblemContextKey(problem.id)}
+          receivedHintCount={hints.length}
+          onPress={openSheet}
+          style={style}
+        />
+      ) : (
+        <Button
+          label="Get hint"
+          icon="bulb-outline"
+          variant="secondary"
+          onPress={openSheet}
+          style={style}
+        />
+      )}
+      <BottomSheet label="AI tutor" {...sheetProps}>
+        <HintSheetContent
+          problem={problem}
+          getFilled={getFilled}
+          hasAdFailed={hasAdFailed}
+          onHintView={onHintView}
+          onWatchAd={watchAd}
+          onAskQuestion={() => closeSheet(onAskQuestion)}
+        />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { Button } from '../../../shared/components';
+import { useConversation } from '../hooks/useConversation';
+
+/**
+ * Replaces a tutor button while offline. It is enabled only when there is something to reread:
+ * `receivedHintCount` hints, or messages in the chat of `contextKey`.
+ */
+export function OfflineButton({ contextKey, receivedHintCount = 0, onPress, style }) {
+  const { messages } = useConversation(contextKey);
+
+  return (
+    <Button
+      label="Needs connection"
+      icon="cloud-offline-outline"
+      variant="secondary"
+      disabled={receivedHintCount === 0 && messages.length === 0}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+export const HINT_LEVELS = [
+  { level: 1, name: 'Nudge', description: 'One question that points you in the right direction.' },
+  { level: 2, name: 'Hint', description: 'The concept behind the blank you’re stuck on.' },
+  { level: 3, name: 'Pseudocode', description: 'The logic in plain steps, with no Java syntax.' },
+  { level: 4, name: 'Guided code', description: 'A walk through every blank, answers included.' },
+];
+
+export const MAX_HINT_LEVEL = HINT_LEVELS.length;
+
+export function getLevelDetails(level) {
+  return HINT_LEVELS[level - 1];
+}
+
+export function findHint(hints, level) {
+  return hints.find((hint) => hint.level === level);
+}
+
+/** Returns the highest level among the `hints` of one problem, or 0. */
+export function getHintLevelReached(hints) {
+  return Math.max(0, ...hints.map((hint) => hint.level));
+}
+
+/** Returns the lowest level that is missing from the `hints` of one problem, or null. */
+export function getNextHintLevel(hints) {
+  return HINT_LEVELS.find(({ level }) => !findHint(hints, level))?.level ?? null;
+}
+
+/** Returns "received", "available" or "locked" for `level`, given the `hints` of one problem. */
+export function getLevelStatus(hints, level) {
+  if (findHint(hints, level)) return 'received';
+  return level === getNextHintLevel(hints) ? 'available' : 'locked';
+}
