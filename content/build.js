@@ -1,6 +1,6 @@
 import { printReport, runCommand } from './src/commandOutput.js';
 import { ContentError } from './src/ContentError.js';
-import { buildFlashcards } from './src/flashcards/buildFlashcards.js';
+import { getCachedFlashcards } from './src/flashcardCache.js';
 import { hashSources, writeGeneratedFiles } from './src/generatedFiles.js';
 import { loadProblems } from './src/problems/loadProblems.js';
 import { createProblemRecord } from './src/problems/problemRecord.js';
@@ -36,7 +36,7 @@ async function buildContent() {
     'outcomes.json': Object.fromEntries(
       reports.map(({ problem, outcomes }) => [problem.id, outcomes]),
     ),
-    'flashcards.json': await buildFlashcards(),
+    'flashcards.json': await getCachedFlashcards(),
   };
   await writeGeneratedFiles({ dataByFileName, sourceHash });
   console.log(`Wrote ${Object.keys(dataByFileName).join(', ')}.`);

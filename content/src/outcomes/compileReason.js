@@ -34,7 +34,7 @@ const REASONS = [
     (name) => `“${name}” changes, so a lambda can’t use it.`,
   ],
   [
-    /err\.(?:void\.not\.allowed\.here|illegal\.ref\.to\.void)|inconvertible\.types: void,/,
+    /err\.(?:void\.not\.allowed\.here|illegal\.ref\.to\.void)|(?:inconvertible\.types:|be\.applied.*) void\b/,
     () => 'This call returns nothing, but a value is needed here.',
   ],
   [
@@ -46,7 +46,7 @@ const REASONS = [
     (name) => `No version of “${name}” accepts these arguments.`,
   ],
   [
-    /inconvertible\.types: ([\w.[\]]+), ([\w[\]]+)\)/,
+    /(?:inconvertible\.types:|no\.conforming\.instance\.exists: \S+) ([\w.[\]]+), ([\w[\]]+)\)/,
     (actual, expected) =>
       `The code needs ${describeType(expected)} but gets ${describeType(actual)}.`,
   ],
@@ -71,6 +71,10 @@ const REASONS = [
   [
     /err\.operator\.cant\.be\.applied: (\S+), (\S+)$/,
     (operator, operand) => `The ${operator} operator doesn’t work on ${describeType(operand)}.`,
+  ],
+  [
+    /err\.foreach\.not\.applicable\.to\.type: (\w+),/,
+    (type) => `A for-each loop can’t iterate over ${describeType(type)}.`,
   ],
   [/err\.unexpected\.type/, () => 'Only a variable can be assigned a value.'],
   [/err\.unreachable\.stmt/, () => 'The code after this token could never run.'],
