@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -63,10 +63,12 @@ export function Deck({ sessionStore, carouselRef }) {
 
 function DeckPage({ sessionStore, card, index }) {
   const isCurrent = useStore(sessionStore, (state) => state.currentIndex === index);
+  // An off-screen card mounts in an interruptible render, so that it does not delay a swipe.
+  const mountedCard = useDeferredValue(card, isCurrent ? card : null);
 
   return (
     <View inert={!isCurrent} style={styles.page}>
-      {card && <Flashcard card={card} />}
+      {mountedCard && <Flashcard card={mountedCard} />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function FeedFooter({ sessionStore, onPrevious, onNext }) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.xs) }]}>
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.sm) }]}>
       <IconButton
         label="Previous"
         icon="arrow-up"

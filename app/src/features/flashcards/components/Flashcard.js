@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CardActions } from './CardActions';
 import { CardTitle } from './CardTitle';
@@ -10,13 +10,15 @@ import { createThemedStyles, GUTTER, RADIUS, SPACING } from '../../../shared/sty
 import { KIND_LABELS } from '../utils/labels';
 
 const BORDER_WIDTH = 1;
+const MIN_REGULAR_HEIGHT = 700;
 
 /** The whole of `card` over its actions. It fills its parent, and scrolls if the text overflows. */
 export const Flashcard = memo(function Flashcard({ card }) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowScreen();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsNarrowScreen() || height < MIN_REGULAR_HEIGHT;
   // Both the margin and the padding on each side.
-  const inset = isNarrow ? SPACING.md : GUTTER;
+  const inset = isCompact ? SPACING.md : GUTTER;
 
   return (
     <View style={[styles.card, { marginHorizontal: inset }]}>
@@ -31,10 +33,10 @@ export const Flashcard = memo(function Flashcard({ card }) {
         <CardTitle
           role="heading"
           title={card.title}
-          variant={isNarrow ? 'heading' : 'title'}
+          variant={isCompact ? 'heading' : 'title'}
           reservedWidth={4 * inset + 2 * BORDER_WIDTH}
         />
-        <Markdown text={card.body} variant={isNarrow ? 'body' : 'cardBody'} />
+        <Markdown text={card.body} variant={isCompact ? 'body' : 'cardBody'} />
         {card.code && <CodeBlock code={card.code} />}
       </OverflowScrollView>
       <CardActions cardId={card.id} style={{ paddingHorizontal: inset, paddingBottom: inset }} />
@@ -45,13 +47,13 @@ export const Flashcard = memo(function Flashcard({ card }) {
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flex: 1,
-    gap: 10,
+    gap: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: 10 },
+  content: { gap: SPACING.md, paddingBottom: SPACING.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

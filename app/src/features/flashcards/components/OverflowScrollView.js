@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Tag } from '../../../shared/components';
+import { useTheme } from '../../../shared/context/ThemeContext';
 import { createThemedStyles, SPACING } from '../../../shared/styles';
 
 const ROUNDING_TOLERANCE = 1;
@@ -32,11 +34,20 @@ export function OverflowScrollView({ children, ...scrollViewProps }) {
         {children}
       </ScrollView>
       {isOverflowing && (
-        <View style={styles.overflowEdge}>
-          {!hasScrolled && <Tag label="Scroll for more" icon="chevron-down" tone="primary" />}
-        </View>
+        <View style={styles.overflowEdge}>{!hasScrolled && <ScrollIndicator />}</View>
       )}
     </View>
+  );
+}
+
+function ScrollIndicator() {
+  const styles = useStyles();
+  const { surface } = useTheme().colors;
+
+  return (
+    <LinearGradient colors={[`${surface}00`, surface, surface]} style={styles.scrollIndicator}>
+      <Tag label="Scroll for more" icon="chevron-down" />
+    </LinearGradient>
   );
 }
 
@@ -47,10 +58,9 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    alignItems: 'center',
-    paddingBottom: SPACING.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     pointerEvents: 'none',
   },
+  scrollIndicator: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
 }));
