@@ -1,0 +1,77 @@
+import { getButton, openApp, tapButton } from '../support/browser/actions.js';
+import { expect, test } from '../support/browser/fixtures.js';
+import { submitQuestion } from '../support/browser/tutorActions.js';
+import { STUB_CHAT_TEXT, STUB_HINT_TEXTS } from '../support/stubProxy.js';
+import {
+  createMessageTexts,
+  createStoredConversation,
+  TWO_SUM_CONTEXT,
+} from '../support/tutorData.js';
+
+const CHAT_ROUTE = '/problem/two-sum/chat';
+
+test('refunds the hint after waiting the real 20 s for a hanging proxy', async ({
+  page,
+  stubProxy,
+}) => {
+  stubProxy.setMode('hang');
+  await openApp(page, { route: CHAT_ROUTE });
+
+  await submitQuestion(page, 'Why a map?');
+  await expect(getButton(page, '4 hints')).toBeVisible();
+
+  await expect(page.getByText('The tutor took too long.')).toBeInViewport({ timeout: 60_000 });
+  await expect(getButton(page, '5 hints')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeEnabled();
+});
+
+test('shows a nudge and charges it across a reload', async ({ page, stubProxy }) => {
+  await openApp(page, { route: '/problem/two-sum' });
+  await tapButton(page, 'Get hint');
+
+  await getButton(page, 'Get nudge · 1 hint').dblclick();
+  await expect(page.getByText(STUB_HINT_TEXTS[1])).toBeInViewport();
+  await page.reload();
+
+  await expect(getButton(page, '4 hints')).toBeVisible();
+  expect(stubProxy.requests).toHaveLength(1);
+});
+
+test('saves a reply that arrives after the learner has left the chat', async ({ page }) => {
+  const heldRoute = new Promise((resolve) => page.route(/:\d+\/chat$/, resolve));
+  await openApp(page, { route: '/card/component-vs-bean' });
+  await tapButton(page, 'Ask AI');
+  await submitQuestion(page, 'Why?');
+  await tapButton(page, 'Back');
+
+  await (await heldRoute).fulfill({ json: { text: 'A late reply' } });
+  await tapButton(page, 'Ask AI');
+
+  await expect(page.getByText('A late reply')).toBeInViewport();
+});
+
+test.describe('a conversation of 10,000 messages', () => {
+  test.beforeEach(async ({ page }) => {
+    const storedData = createStoredConversation(TWO_SUM_CONTEXT, createMessageTexts(10_000));
+    await openApp(page, { route: CHAT_ROUTE, storedData });
+    await expect(page.getByText('Message 10000')).toBeInViewport();
+    await page.mouse.move(200, 400);
+  });
+
+  test('loads earlier messages as the learner scrolls up', async ({ page }) => {
+    await expect(async () => {
+      await page.mouse.wheel(0, -400);
+      await expect(page.getByText('Message 9880')).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+  });
+
+  test('scrolls from earlier messages to a new reply', async ({ page, stubProxy }) => {
+    await page.mouse.wheel(0, -2000);
+    await expect(page.getByText('Message 10000')).not.toBeInViewport();
+
+    await submitQuestion(page, 'And then?');
+
+    await expect(page.getByText(STUB_CHAT_TEXT)).toBeInViewport({ ratio: 1 });
+    expect(stubProxy.requests[0].body.history.at(-1).text).toBe('Message 10000');
+  });
+});
