@@ -8,7 +8,7 @@ import { IconCircle, ListRow } from '../../../shared/components';
 // docs/privacy.md states the same facts in full. Change the two together.
 const PRIVACY_NOTE =
   'Your progress is saved only on this phone and in its backups. When you ask the tutor, we pass ' +
-  'the card, or the problem as you’ve filled it, and your recent messages about it to an AI ' +
+  'your question, your recent messages and the card, or the problem as you’ve filled it, to an AI ' +
   'model. Our server sees a random install ID and saves none of this.';
 
 export function DataSection() {

@@ -21,7 +21,7 @@ export function ReminderToggleRow() {
             accessibilityLabel={LABEL}
             value={isEnabled}
             onValueChange={setIsEnabled}
-            trackColor={{ false: colors.textMuted, true: colors.primary }}
+            trackColor={{ false: colors.border, true: colors.primary }}
             style={styles.switch}
           />
         }

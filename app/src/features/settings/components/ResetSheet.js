@@ -19,14 +19,14 @@ const CONTENT_BY_STATUS = {
     icon: 'alert-circle-outline',
     tone: 'error',
     title: 'The reset didn’t finish',
-    message: 'Some of your progress is still saved on this phone.',
+    message: 'Some of your progress is still saved.',
     confirmLabel: 'Try again',
   },
   succeeded: {
     icon: 'checkmark',
     tone: 'success',
     title: 'Progress reset',
-    message: 'You’re back at day 1, with a fresh deck of cards.',
+    message: 'Day 1 is ready when you are.',
   },
 };
 

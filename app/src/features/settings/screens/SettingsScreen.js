@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText, Screen, TabHeader, useTabBarClearance } from '../../../shared/components';
+import { Screen, TabHeader, useTabBarClearance } from '../../../shared/components';
 import { GUTTER, SPACING } from '../../../shared/styles';
+import { AboutNote } from '../components/AboutNote';
 import { AppearanceSection } from '../components/AppearanceSection';
 import { DataSection } from '../components/DataSection';
 import { ReminderSection } from '../components/ReminderSection';
@@ -17,9 +17,7 @@ export function SettingsScreen() {
         <ReminderSection />
         <AppearanceSection />
         <DataSection />
-        <AppText variant="caption" align="center">
-          Refill {Constants.expoConfig.version}
-        </AppText>
+        <AboutNote />
       </ScrollView>
     </Screen>
   );
