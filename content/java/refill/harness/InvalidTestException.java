@@ -1,6 +1,6 @@
 package refill.harness;
 
-/** A test that does not fit the code: an unknown method or parameter, or a value of another type. */
+/** A test that does not fit the code: an unknown method or parameter, or a mistyped value. */
 public final class InvalidTestException extends RuntimeException {
   private static final long serialVersionUID = 1L;
 

@@ -37,12 +37,15 @@ public record TestInvoker(Class<?> entryClass, String methodName, String resultP
     Method method =
         findMember(
             entryClass.getDeclaredMethods(),
-            member -> member.getName().equals(methodName) && getParameterNames(member).equals(names),
+            member ->
+                member.getName().equals(methodName) && getParameterNames(member).equals(names),
             "method " + methodName + " with the parameters " + names);
     Object[] arguments =
         decodeArguments(new ArrayList<>(input.values()), List.of(method.getParameters())).toArray();
     Object returnValue = makeAccessible(method).invoke(solution, arguments);
-    if (resultParameter == null) return ValueEncoder.encodeValue(returnValue, method.getReturnType());
+    if (resultParameter == null) {
+      return ValueEncoder.encodeValue(returnValue, method.getReturnType());
+    }
 
     int index = names.indexOf(resultParameter);
     if (index < 0) {
@@ -62,7 +65,8 @@ public record TestInvoker(Class<?> entryClass, String methodName, String resultP
       Method method =
           findMember(
               instance.getClass().getDeclaredMethods(),
-              member -> member.getName().equals(name) && member.getParameterCount() == values.size(),
+              member ->
+                member.getName().equals(name) && member.getParameterCount() == values.size(),
               "method " + name + " with " + values.size() + " parameters");
       Object[] arguments = decodeArguments(values, List.of(method.getParameters())).toArray();
       Object returnValue = makeAccessible(method).invoke(instance, arguments);

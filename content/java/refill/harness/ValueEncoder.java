@@ -24,7 +24,7 @@ public final class ValueEncoder {
 
   private ValueEncoder() {}
 
-  /** Returns {@code value} as JSON data. Null is an empty list if {@code declaredType} is a node. */
+  /** Returns {@code value} as JSON data. Null becomes [] if {@code declaredType} is a node. */
   public static Object encodeValue(Object value, Class<?> declaredType) {
     if (value == null && SerialNode.class.isAssignableFrom(declaredType)) return List.of();
     return new ValueEncoder().encodeElement(value);

@@ -9,7 +9,7 @@ import java.util.Map;
 public final class JsonWriter {
   private JsonWriter() {}
 
-  /** Returns the JSON of {@code value}: a Map, Collection, String, finite Number, Boolean or null. */
+  /** Serializes {@code value}: a Map, Collection, String, finite Number, Boolean or null. */
   public static String toJson(Object value) {
     if (value instanceof String text) return quoteString(text);
     if (value instanceof Collection<?> elements) {
