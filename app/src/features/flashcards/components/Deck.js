@@ -75,5 +75,5 @@ function DeckPage({ sessionStore, card, index }) {
 
 const styles = StyleSheet.create({
   deck: { flex: 1 },
-  page: { flex: 1, paddingVertical: SPACING.xs },
+  page: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
 });

@@ -12,6 +12,9 @@ import { KIND_LABELS } from '../utils/labels';
 const BORDER_WIDTH = 1;
 const MIN_REGULAR_HEIGHT = 700;
 
+// Keeps the actions near the text on a tablet.
+const MAX_CARD_HEIGHT = 780;
+
 /** The whole of `card` over its actions. It fills its parent, and scrolls if the text overflows. */
 export const Flashcard = memo(function Flashcard({ card }) {
   const styles = useStyles();
@@ -47,6 +50,7 @@ export const Flashcard = memo(function Flashcard({ card }) {
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flex: 1,
+    maxHeight: MAX_CARD_HEIGHT,
     gap: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
