@@ -97,5 +97,5 @@ tests:
     expected: [0, -5, 9, null, -2]
 trace:
   indexes:
-    inorder: [i]
+    inorder: [low, mid, high, i]
     preorder: [next]

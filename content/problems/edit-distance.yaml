@@ -99,5 +99,7 @@ tests:
     expected: 5
 trace:
   indexes:
+    word1: [i - 1]
+    word2: [j - 1]
     prev: [j]
     curr: [j]

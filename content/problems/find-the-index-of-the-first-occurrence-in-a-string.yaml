@@ -120,3 +120,4 @@ trace:
     haystack: [i]
     needle: [j, k]
     table: [i]
+    lps: [j - 1]

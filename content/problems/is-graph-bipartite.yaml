@@ -92,4 +92,5 @@ tests:
     expected: false
 trace:
   indexes:
+    graph: [from]
     color: [i, from, to]

@@ -86,4 +86,6 @@ tests:
     expected: 4
 trace:
   indexes:
+    a: [i - 1]
+    b: [j - 1]
     dp: [[i, j]]

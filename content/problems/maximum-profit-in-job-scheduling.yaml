@@ -92,3 +92,8 @@ tests:
     expected: 9
   - input: { startTime: [5, 1], endTime: [2147483647, 5], profit: [2147483646, 1] }
     expected: 2147483647
+trace:
+  indexes:
+    startTime: [i]
+    endTime: [i]
+    profit: [i]

@@ -130,4 +130,3 @@ trace:
   indexes:
     nums1: [i]
     nums2: [j]
-    nums: [index]

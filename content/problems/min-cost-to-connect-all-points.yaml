@@ -99,5 +99,6 @@ tests:
     expected: 4000000
 trace:
   indexes:
+    points: [i, next]
     cost: [i, next]
     inTree: [i, next]

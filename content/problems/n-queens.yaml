@@ -247,4 +247,8 @@ tests:
       - [.......Q, ..Q....., Q......., .....Q.., .Q......, ....Q..., ......Q., ...Q....]
       - [.......Q, ...Q...., Q......., ..Q....., .....Q.., .Q......, ......Q., ....Q...]
 trace:
-  indexes: { rows: [row], cols: [col], diags: [d], antis: [a] }
+  indexes:
+    rows: [[row, col]]
+    cols: [col]
+    diags: [d]
+    antis: [a]

@@ -105,3 +105,6 @@ tests:
     expected: 200
   - input: { times: [[1, 2, 1], [1, 3, 4], [2, 4, 8], [3, 4, 2]], n: 4, k: 1 }
     expected: 6
+trace:
+  indexes:
+    graph: [node]

@@ -68,7 +68,6 @@ tests:
   - input: { nums: [6, 8, 9, 1, 3, 4], target: 3 }
     expected: 4
     example: true
-    trace: true
   - input: { nums: [5, 7, 2], target: 4 }
     expected: -1
     example: true
@@ -86,6 +85,7 @@ tests:
     expected: 6
   - input: { nums: [8, 9, 1, 2, 3, 5, 6], target: 8 }
     expected: 0
+    trace: true
   - input: { nums: [-7, -3, 0, 2, 5], target: -7 }
     expected: 0
   - input: { nums: [2, 4, 6, 8, -5], target: 8 }

@@ -78,3 +78,6 @@ tests:
     expected: true
   - input: { s: 'aa', t: 'bb' }
     expected: false
+trace:
+  indexes:
+    counts: [c]
