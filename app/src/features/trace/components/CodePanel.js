@@ -1,0 +1,67 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { AutoScrollView, CodeLine, CodeSurface, useKeepInView } from '../../../shared/components';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { createThemedStyles, SPACING } from '../../../shared/styles';
+import { parseCode } from '../../../shared/utils/parseCode';
+
+/** `code` with `firstLine` to `lastLine` highlighted and kept in view, above a footer, `children`. */
+export function CodePanel({ code, firstLine, lastLine, children }) {
+  const styles = useStyles();
+  const lines = useMemo(() => parseCode(code), [code]);
+  const isNarrow = useIsNarrowScreen();
+  const middleLine = Math.floor((firstLine + lastLine) / 2);
+
+  return (
+    <CodeSurface style={styles.panel}>
+      <AutoScrollView tabIndex={0} contentStyle={styles.lines}>
+        {lines.map((line, index) => (
+          <TraceLine
+            key={index}
+            line={line}
+            isNarrow={isNarrow}
+            isHighlighted={index + 1 >= firstLine && index + 1 <= lastLine}
+            isScrollTarget={index + 1 === middleLine}
+          />
+        ))}
+      </AutoScrollView>
+      {children}
+    </CodeSurface>
+  );
+}
+
+const TraceLine = memo(function TraceLine({ line, isNarrow, isHighlighted, isScrollTarget }) {
+  const styles = useStyles();
+  const viewRef = useKeepInView(isScrollTarget);
+
+  return (
+    <View
+      ref={viewRef}
+      accessible
+      role="group"
+      aria-label={isHighlighted ? `Current line: ${getLineText(line)}` : undefined}
+      style={isHighlighted && styles.highlightedLine}
+    >
+      <CodeLine line={line} isNarrow={isNarrow} />
+      {isHighlighted && <View style={styles.highlightBar} />}
+    </View>
+  );
+});
+
+function getLineText({ segments }) {
+  return segments.flatMap(({ spans }) => spans.map(({ text }) => text)).join('');
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { flexShrink: 1, paddingVertical: 0, overflow: 'hidden' },
+  lines: { paddingVertical: SPACING.md },
+  highlightedLine: { backgroundColor: colors.codeHighlight },
+  highlightBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { DiagramNode } from './DiagramNode';
+import { PointerLabels } from './PointerLabels';
+import { ValueFrame } from './ValueFrame';
+import { AppText } from '../../../../shared/components';
+import { useTheme } from '../../../../shared/context/ThemeContext';
+import { getDiagramLayout } from '../../utils/diagramLayout';
+import { describeDiagram, getDiagramState } from '../../utils/diagramState';
+import { getEdgePath } from '../../utils/edgePath';
+import { getMarkerNames } from '../../utils/markers';
+
+/** Every list, tree, trie or graph node in reach, drawn once, with the variables that point to it. */
+export function NodeDiagram({ slot, state, previousState, width }) {
+  const { colors } = useTheme();
+  const layout = useMemo(() => getDiagramLayout(slot, width), [slot, width]);
+  const diagram = getDiagramState(slot, state, previousState);
+  const nullNames = getMarkerNames(state.markers, null);
+  const previousNullNames = getMarkerNames(previousState.markers, null);
+  const hasNewNull = nullNames.some((name) => !previousNullNames.includes(name));
+  const nullText = nullNames.length > 0 ? `${nullNames.join(', ')} = null` : '';
+
+  return (
+    <ValueFrame
+      name={slot.name}
+      note={getLegend(diagram)}
+      description={[describeDiagram(diagram), nullText].filter(Boolean).join('; ') || 'none'}
+      headerEnd={
+        <AppText variant="codeSmall" color={hasNewNull ? 'warning' : 'success'}>
+          {nullText}
+        </AppText>
+      }
+    >
+      <Svg width={width} height={layout.height}>
+        {diagram.edges.map((edge) => (
+          <Path
+            key={edge.key}
+            d={getEdgePath(edge, diagram, layout)}
+            fill="none"
+            stroke={edge.isNew ? colors.warningBorder : colors.textMuted}
+            strokeWidth={edge.isNew ? 2.25 : 1.25}
+            strokeOpacity={edge.isBackLink && !edge.isNew ? 0.5 : 1}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ))}
+        {diagram.nodes.map((node) => (
+          <DiagramNode
+            key={node.id}
+            {...layout.getCenter(node)}
+            width={layout.nodeWidth}
+            cornerRadius={layout.cornerRadius}
+            label={node.label}
+            status={node.status}
+            isTerminal={node.isTerminal}
+          />
+        ))}
+        {diagram.nodes.map((node) => (
+          <PointerLabels key={node.id} node={node} layout={layout} />
+        ))}
+      </Svg>
+    </ValueFrame>
+  );
+}
+
+function getLegend({ nodes, edges }) {
+  if (nodes.length === 0) return 'none yet';
+  if (nodes.some((node) => node.isTerminal)) return 'ring: a word ends';
+  if (edges.some((edge) => edge.isBackLink)) return 'faint arrow: prev';
+  return undefined;
+}

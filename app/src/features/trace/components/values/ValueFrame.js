@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../../shared/components';
+import { FONTS, SPACING } from '../../../../shared/styles';
+
+/** A drawing under its `name` and a `note`. A screen reader hears `description` in its stead. */
+export function ValueFrame({ name, note, description, headerEnd, children }) {
+  return (
+    <View accessible role="img" aria-label={`${name}: ${description}`} style={styles.frame}>
+      <View style={styles.header}>
+        <AppText variant="codeSmall">{name}</AppText>
+        <AppText variant="tag" style={styles.note}>
+          {note && note !== name ? `· ${note}` : null}
+        </AppText>
+        {headerEnd}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACING.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  note: { flexGrow: 1, fontFamily: FONTS.medium },
+});

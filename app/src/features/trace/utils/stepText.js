@@ -1,0 +1,32 @@
+/** Returns the `icon` and the `text` that say whether the highlighted line of `step` has run. */
+export function describeStep({ kind, result }) {
+  if (kind === 'start') return { icon: 'flag-outline', text: 'This method has not run yet' };
+  if (kind === 'call') return { icon: 'return-down-forward', text: 'This line is making a call' };
+  if (kind === 'return') {
+    const text = result === undefined ? 'This line ended the call' : 'This line returned';
+    return { icon: 'return-up-back', text };
+  }
+  const text = result === undefined ? 'This line just ran' : 'This condition was';
+  return { icon: 'checkmark', text };
+}
+
+/** Returns `call` with its named arguments, such as `swap(i = 1, j = 2)`. */
+export function formatCall({ methodName, argumentsByName }) {
+  const texts = Object.entries(argumentsByName).map(([name, text]) => `${name} = ${text}`);
+  return texts.length > 0 ? `${methodName}(${texts.join(', ')})` : methodName;
+}
+
+/** Returns a short label for each call of `callStack`. A recursive caller omits the method name. */
+export function abbreviateCallStack(callStack) {
+  return callStack.map(({ methodName, argumentsByName }, index) => {
+    const texts = Object.values(argumentsByName);
+    if (texts.length === 0) return methodName;
+    const isRecursive = methodName === callStack[index - 1]?.methodName;
+    return `${isRecursive ? '' : methodName}(${texts.join(', ')})`;
+  });
+}
+
+/** Splits the `input` of a trace into its parameters or calls, the units in which it wraps. */
+export function splitInput(input) {
+  return input.split(/(?<=,) (?=\w+ = |\w+\()/);
+}
