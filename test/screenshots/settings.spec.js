@@ -35,7 +35,8 @@ test('Reset progress', async ({ page }) => {
 });
 
 test('Reset progress with failing storage', async ({ page }) => {
-  await openApp(page, { route: '/settings' });
+  const streak = { dayCount: 6, lastActiveDate: '2027-01-11' };
+  await openApp(page, { route: '/settings', storedData: { streak } });
   await tapButton(page, /^Reset progress/);
   await page.evaluate(() => {
     Storage.prototype.removeItem = () => {
@@ -43,5 +44,6 @@ test('Reset progress with failing storage', async ({ page }) => {
     };
   });
   await tapButton(page, 'Erase progress');
+  await page.getByText('The reset didn’t finish').waitFor();
   await captureScreen(page, 'settings-reset-failed');
 });
