@@ -3,8 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useReminderSync } from './features/settings';
+import { useDailyHintGrant } from './features/wallet';
 import { loadStoredData } from './loadStoredData';
 import { StartupGate, ToastHost } from './shared/components';
+import { useServices } from './shared/context/ServicesContext';
 import { ThemeProvider, useTheme } from './shared/context/ThemeContext';
 
 export function RootLayout() {
@@ -24,7 +27,11 @@ export function RootLayout() {
 
 function RootStack() {
   const { colorScheme, colors } = useTheme();
+  const { adService, AdHost } = useServices();
   const contentStyle = { backgroundColor: colors.background };
+
+  useDailyHintGrant();
+  useReminderSync();
 
   return (
     <>
@@ -33,6 +40,7 @@ function RootStack() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="problem/[problemId]/result" options={{ animation: 'fade' }} />
       </Stack>
+      <AdHost adService={adService} />
     </>
   );
 }

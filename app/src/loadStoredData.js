@@ -1,9 +1,19 @@
+import { loadCardReviews } from './features/flashcards';
 import { loadProgress } from './features/problems';
 import { loadStreak } from './features/streak';
+import { loadHints } from './features/tutor';
+import { loadWallet } from './features/wallet';
 import { ensureInstallId, loadSettings } from './shared/stores/settingsStore';
 
 /** Loads the record groups that the first screen needs. Rejects when any read throws. */
 export async function loadStoredData() {
-  await Promise.all([loadSettings(), loadProgress(), loadStreak()]);
+  await Promise.all([
+    loadSettings(),
+    loadProgress(),
+    loadStreak(),
+    loadCardReviews(),
+    loadHints(),
+    loadWallet(),
+  ]);
   ensureInstallId();
 }

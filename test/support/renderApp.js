@@ -4,14 +4,25 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { resetStores } from './mockZustand';
 import { getStorageEntries } from './storedData';
+import { PlatformTimePicker } from '../../app/src/features/settings';
 import { ServicesContext } from '../../app/src/shared/context/ServicesContext';
+import { createFakeAdService } from '../../dev/app/ads/createFakeAdService';
+import { FakeAdHost } from '../../dev/app/ads/FakeAdHost';
+import { createFakeReminders } from '../../dev/app/reminders/createFakeReminders';
 
 /**
  * Launches the app at `route` through the real router, with `storedData` (a map of storage key to
  * record group) already stored. Resolves to the services, which `serviceOverrides` can replace.
  */
 export async function renderApp({ route = '/', storedData = {}, ...serviceOverrides } = {}) {
-  const services = { proxyUrl: undefined, ...serviceOverrides };
+  const services = {
+    proxyUrl: undefined,
+    adService: createFakeAdService(),
+    AdHost: FakeAdHost,
+    reminders: createFakeReminders(),
+    TimePicker: PlatformTimePicker,
+    ...serviceOverrides,
+  };
   await Promise.all(
     getStorageEntries(storedData).map(([key, text]) => AsyncStorage.setItem(key, text)),
   );

@@ -7,6 +7,7 @@ export default function TabLayout() {
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: 'Home', icon: 'home' }} />
       <Tabs.Screen name="problems" options={{ title: 'Problems', icon: 'code-slash' }} />
+      <Tabs.Screen name="settings" options={{ title: 'Settings', icon: 'settings' }} />
     </Tabs>
   );
 }

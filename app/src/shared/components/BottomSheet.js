@@ -51,7 +51,7 @@ export function BottomSheet({ label, isVisible, onClose, onHidden, children }) {
         {children}
       </View>
       {/* The root toast would appear under the backdrop. */}
-      <ToastHost />
+      <ToastHost position="top" />
     </Modal>
   );
 }

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { createThemedStyles, SPACING, TYPOGRAPHY } from '../styles';
+import { CODE_CHARACTER_WIDTH, createThemedStyles, SPACING, TYPOGRAPHY } from '../styles';
 
-const COLUMN_WIDTH = TYPOGRAPHY.code.fontSize * 0.6;
-const NARROW_COLUMN_WIDTH = COLUMN_WIDTH * 0.6;
+const NARROW_COLUMN_WIDTH = CODE_CHARACTER_WIDTH * 0.6;
 const HANGING_INDENT_COLUMNS = 3;
 
 /**
@@ -13,7 +12,7 @@ const HANGING_INDENT_COLUMNS = 3;
  */
 export const CodeLine = memo(function CodeLine({ line, isNarrow, BlankComponent = BlankMarker }) {
   const styles = useStyles();
-  const columnWidth = isNarrow ? NARROW_COLUMN_WIDTH : COLUMN_WIDTH;
+  const columnWidth = isNarrow ? NARROW_COLUMN_WIDTH : CODE_CHARACTER_WIDTH;
   const hangingIndent = HANGING_INDENT_COLUMNS * columnWidth;
   const paddingLeft = SPACING.md + line.indent * columnWidth + hangingIndent;
 

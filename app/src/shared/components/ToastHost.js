@@ -18,9 +18,9 @@ const TOAST_CONFIG = {
   ),
 };
 
-/** Displays the messages of `showToast`. The most recently mounted host receives them. */
-export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+/** Displays the messages of `showToast` at `position`. The last mounted host receives them. */
+export function ToastHost({ position = 'bottom' }) {
+  const { top, bottom } = useSafeAreaInsets();
   // The library's own avoidKeyboard works only on iOS.
   const keyboardHeight = useKeyboardState((state) => state.height);
 
@@ -28,7 +28,8 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       type="message"
-      position="bottom"
+      position={position}
+      topOffset={top + SPACING.sm}
       avoidKeyboard={false}
       bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
       visibilityTime={VISIBILITY_TIME_MS}

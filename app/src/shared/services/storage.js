@@ -23,6 +23,12 @@ export async function loadRecordGroup({ key, schema, defaultData }) {
   return data;
 }
 
+/** Resolves to the stored keys that start with `keyPrefix`. Rejects when the read fails. */
+export async function listRecordGroupKeys(keyPrefix) {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(keyPrefix));
+}
+
 /** Stores `data` under `key`. Resolves to false, after a toast, when the write fails. */
 export function saveRecordGroup(key, data) {
   return runWrite(() => AsyncStorage.setItem(key, serializeRecordGroup(data)));
@@ -31,9 +37,8 @@ export function saveRecordGroup(key, data) {
 /** Removes every key that starts with `keyPrefix`. Resolves to false, after a toast, on failure. */
 export function removeRecordGroups(keyPrefix) {
   return runWrite(async () => {
-    const keys = await AsyncStorage.getAllKeys();
-    const matchingKeys = keys.filter((key) => key.startsWith(keyPrefix));
-    await Promise.all(matchingKeys.map((key) => AsyncStorage.removeItem(key)));
+    const keys = await listRecordGroupKeys(keyPrefix);
+    await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
   });
 }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { loadRecordGroup, saveRecordGroup } from '../services/storage';
+import { loadRecordGroup, removeRecordGroups, saveRecordGroup } from '../services/storage';
 
 /**
  * Creates a zustand store whose `data` is the record group under `key`: an array of records, a map
@@ -28,7 +28,8 @@ export function createPersistedStore({ key, schema, defaultData }) {
 
     resetData() {
       set({ data: defaultData });
-      return saveRecordGroup(key, defaultData);
+      // The prefix also matches the backups of a damaged value.
+      return removeRecordGroups(key);
     },
   }));
 }

@@ -38,3 +38,6 @@ export const TYPOGRAPHY = {
   code: { fontFamily: FONTS.code, fontSize: 13, lineHeight: 20 },
   codeSmall: { fontFamily: FONTS.code, fontSize: 12, lineHeight: 18 },
 };
+
+/** The advance of one character of code: IBM Plex Mono is 0.6 em wide. */
+export const CODE_CHARACTER_WIDTH = TYPOGRAPHY.code.fontSize * 0.6;

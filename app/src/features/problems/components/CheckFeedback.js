@@ -51,6 +51,8 @@ function FeedbackPanel({ icon, title, action, children }) {
 
   return (
     <ScrollView
+      role="group"
+      aria-label="Check result"
       tabIndex={0}
       alwaysBounceVertical={false}
       style={[styles.panel, { maxHeight: height * MAX_HEIGHT_FRACTION }]}

@@ -6,7 +6,7 @@ import { playTapHaptic } from '../../../shared/services/haptics';
 import { createThemedStyles, RADIUS } from '../../../shared/styles';
 import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
 import { isTokenUsed } from '../utils/attempt';
-import { TOKEN_HEIGHT } from '../utils/poolLayout';
+import { TOKEN_HEIGHT, TOKEN_PADDING } from '../utils/poolLayout';
 
 /** The `token` at `poolIndex`. Once used, it leaves a placeholder of the same size. */
 export const PoolToken = memo(function PoolToken({ token, poolIndex }) {
@@ -46,7 +46,7 @@ export const PoolToken = memo(function PoolToken({ token, poolIndex }) {
 
 const useStyles = createThemedStyles((colors) => ({
   token: { minWidth: TOKEN_HEIGHT, maxWidth: '100%', minHeight: TOKEN_HEIGHT },
-  face: { alignItems: 'center', paddingHorizontal: 10 },
+  face: { alignItems: 'center', paddingHorizontal: TOKEN_PADDING },
   placeholder: {
     borderRadius: RADIUS.token,
     borderWidth: 1,

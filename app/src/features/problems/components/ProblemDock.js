@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CheckButton } from './CheckButton';
 import { CheckFeedback } from './CheckFeedback';
+import { ProblemHintButton } from './ProblemHintButton';
 import { SolvedActions } from './SolvedActions';
 import { TokenPool } from './TokenPool';
 import { Button, Dock } from '../../../shared/components';
@@ -34,6 +35,7 @@ export function ProblemDock({ problem }) {
       <CheckFeedback problemId={problem.id} />
       <TokenPool />
       <View style={styles.buttonRow}>
+        <ProblemHintButton problem={problem} style={styles.hintButton} />
         <CheckButton problem={problem} style={styles.checkButton} />
       </View>
     </Dock>
@@ -43,5 +45,6 @@ export function ProblemDock({ problem }) {
 const styles = StyleSheet.create({
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
+  hintButton: { flexShrink: 1 },
   checkButton: { flexGrow: 1, minWidth: 96 },
 });

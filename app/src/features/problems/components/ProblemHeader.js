@@ -1,4 +1,5 @@
 import { Chip, ScreenHeader } from '../../../shared/components';
+import { BalanceBadge } from '../../wallet';
 import { useAttemptActions } from '../context/AttemptContext';
 import { formatPlanPosition } from '../utils/labels';
 
@@ -8,6 +9,7 @@ export function ProblemHeader({ problem }) {
   return (
     <ScreenHeader eyebrow={formatPlanPosition(problem)}>
       <Chip label="Reset" icon="refresh" onPress={clearBlanks} />
+      <BalanceBadge />
     </ScreenHeader>
   );
 }

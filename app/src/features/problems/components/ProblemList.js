@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 
 import { DayHeader } from './DayHeader';
 import { ProblemRow } from './ProblemRow';
@@ -24,9 +24,6 @@ export const ProblemList = memo(function ProblemList({
   );
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [difficulty, status]);
 
   if (items.length === 0) {
     return (
@@ -43,6 +40,8 @@ export const ProblemList = memo(function ProblemList({
 
   return (
     <FlashList
+      // Remounts at the top. FlashList throws when a row's onLayout arrives after `data` shrank.
+      key={`${difficulty}:${status}`}
       ref={listRef}
       data={items}
       renderItem={renderItem}

@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PoolToken } from './PoolToken';
+import { CODE_CHARACTER_WIDTH, CONTENT_COLUMN, GUTTER } from '../../../shared/styles';
 import { useAttemptStore } from '../context/AttemptContext';
 import { getFeedback } from '../utils/feedback';
-import { getPoolMaxHeight, TOKEN_GAP } from '../utils/poolLayout';
+import { getPoolMaxHeight, packTokens, TOKEN_GAP } from '../utils/poolLayout';
 
 const MAX_HEIGHT_FRACTION = 0.3;
 
@@ -11,10 +12,14 @@ const MAX_HEIGHT_FRACTION = 0.3;
 const MAX_HEIGHT_FRACTION_WITH_FEEDBACK = 0.22;
 
 export function TokenPool() {
-  const { height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const pool = useAttemptStore((state) => state.attempt.pool);
   const hasFeedback = useAttemptStore((state) => getFeedback(state.attempt) !== null);
   const heightFraction = hasFeedback ? MAX_HEIGHT_FRACTION_WITH_FEEDBACK : MAX_HEIGHT_FRACTION;
+  const poolIndexes = packTokens(pool, {
+    rowWidth: Math.min(width, CONTENT_COLUMN.maxWidth) - 2 * GUTTER,
+    characterWidth: CODE_CHARACTER_WIDTH * fontScale,
+  });
 
   return (
     <ScrollView
@@ -24,8 +29,8 @@ export function TokenPool() {
       style={{ maxHeight: getPoolMaxHeight(height * heightFraction) }}
       contentContainerStyle={styles.tokens}
     >
-      {pool.map((token, poolIndex) => (
-        <PoolToken key={poolIndex} token={token} poolIndex={poolIndex} />
+      {poolIndexes.map((poolIndex) => (
+        <PoolToken key={poolIndex} token={pool[poolIndex]} poolIndex={poolIndex} />
       ))}
     </ScrollView>
   );

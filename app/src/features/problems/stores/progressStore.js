@@ -30,7 +30,7 @@ export async function resetProgress() {
   return writeResults.every(Boolean);
 }
 
-function getProgress(problemId) {
+export function getProgress(problemId) {
   return useProgressStore.getState().data[problemId] ?? createProgress(problemId);
 }
 

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { HintButton } from '../../tutor';
+import { getProgress, updateProgress } from '../stores/progressStore';
+import { applyHintView } from '../utils/progress';
+
+/** Connects the tutor's hint button to the learner's progress on `problem`. */
+export function ProblemHintButton({ problem, style }) {
+  const recordHintView = useCallback(() => updateProgress(problem.id, applyHintView), [problem.id]);
+
+  return (
+    <HintButton
+      problem={problem}
+      getFilled={() => getProgress(problem.id).filled}
+      onHintView={recordHintView}
+      onAskQuestion={() => router.navigate(`/problem/${problem.id}/chat`)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { getRevealOffset } from '../getRevealOffset';
+
+const VIEWPORT = { offset: 200, height: 300 };
+
+describe('getRevealOffset', () => {
+  it.each([
+    ['keeps the offset for a visible target', 300, 200],
+    ['scrolls down to a target below the viewport', 600, 384],
+    ['scrolls up to a target above the viewport', 100, 56],
+    ['stops at the start of the content', 10, 0],
+  ])('%s', (_description, top, expectedOffset) => {
+    expect(getRevealOffset({ top, height: 40 }, VIEWPORT)).toBe(expectedOffset);
+  });
+});

@@ -1,0 +1,64 @@
+import { findAccessibilityViolations } from '../support/browser/accessibility.js';
+import {
+  getButton,
+  openApp,
+  solveProblem,
+  tapButton,
+  tapTokens,
+} from '../support/browser/actions.js';
+import { expect, test } from '../support/browser/fixtures.js';
+import { getAnswers, PROBLEMS } from '../support/content.js';
+
+test('a solved problem is still solved after a reload', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Start day 1');
+  await solveProblem(page, 'best-time-to-buy-and-sell-stock');
+
+  await page.goto('/problems');
+
+  await expect(getButton(page, /^Best Time to Buy and Sell Stock, Easy, Solved/)).toBeVisible();
+});
+
+test('a problem can be solved with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { route: '/problem/two-sum' });
+  await solveProblem(page, 'two-sum');
+
+  await expect(page.getByText('Solved!')).toBeVisible();
+});
+
+for (const route of ['/', '/problems', '/problem/two-sum']) {
+  test(`${route} has no serious accessibility finding`, async ({ page }) => {
+    await openApp(page, { route });
+    await page.getByRole('heading').first().waitFor();
+
+    expect(await findAccessibilityViolations(page)).toEqual([]);
+  });
+}
+
+test.describe('on a 320×568 screen', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the wrong blank stays in view beside its outcome', async ({ page }) => {
+    await openApp(page, { route: '/problem/two-sum' });
+    await tapTokens(page, getAnswers('two-sum').with(0, 'target + nums[i]'));
+    await tapButton(page, 'Check');
+
+    await expect(page.getByText('Blank 1 gives a wrong result')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, /^Blank 1/)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('all 87 problems can be solved by tapping', async ({ page }) => {
+    test.setTimeout(900_000);
+    await openApp(page);
+    await tapButton(page, 'Start day 1');
+
+    for (const problem of PROBLEMS) {
+      await solveProblem(page, problem.id);
+      await page.getByText('Solved!').waitFor();
+      await tapButton(page, /^(Next problem|All 87 solved)$/);
+    }
+
+    await expect(page.getByText('87/87')).toBeVisible();
+  });
+});
