@@ -4,9 +4,10 @@ import { getCachedFlashcards } from './src/flashcardCache.js';
 import { hashSources, writeGeneratedFiles } from './src/generatedFiles.js';
 import { loadProblems } from './src/problems/loadProblems.js';
 import { createProblemRecord } from './src/problems/problemRecord.js';
+import { buildTraces } from './src/traces/buildTraces.js';
 import { verifyProblems } from './src/verifyProblems.js';
 
-/** Verifies the problems with `requestedIds`, or all if it is empty, and throws on any fault. */
+/** Verifies and traces the problems with `requestedIds`, or all if it is empty. Throws on a fault. */
 async function verifyContent(requestedIds) {
   const { problems: allProblems, loadFaults } = await loadProblems();
   const loadedIds = allProblems.map((problem) => problem.id);
@@ -24,18 +25,22 @@ async function verifyContent(requestedIds) {
     throw new ContentError([...sourceFaults, summary].join('\n'));
   }
   console.log(summary);
-  return reports;
+
+  const traces = await buildTraces(problems);
+  console.log(`${problems.length} of ${ids.length} traces end in their expected value.`);
+  return { reports, traces };
 }
 
 async function buildContent() {
   // Hashed first, so that a source edited during the build leaves the output marked as stale.
   const sourceHash = await hashSources();
-  const reports = await verifyContent([]);
+  const { reports, traces } = await verifyContent([]);
   const dataByFileName = {
     'problems.json': reports.map(({ problem }) => createProblemRecord(problem)),
     'outcomes.json': Object.fromEntries(
       reports.map(({ problem, outcomes }) => [problem.id, outcomes]),
     ),
+    'traces.json': traces,
     'flashcards.json': await getCachedFlashcards(),
   };
   await writeGeneratedFiles({ dataByFileName, sourceHash });

@@ -65,7 +65,7 @@ beforeAll(async () => {
     const trace = createTrace(problems[index], runs[index]);
     recordings[name] = { trace, faults: checkTrace(problems[index], trace, runs[index].result) };
   });
-}, 120_000);
+});
 
 function getSlot(recordingName, slotName) {
   return recordings[recordingName].trace.slots.find((slot) => slot.name === slotName);

@@ -9,7 +9,7 @@ import { GridValue } from './values/GridValue';
 import { MapValue } from './values/MapValue';
 import { NodeDiagram } from './values/NodeDiagram';
 import { ScalarValue } from './values/ScalarValue';
-import { AppText, AutoScrollView, Card, useKeepInView } from '../../../shared/components';
+import { AutoScrollView, Card, useKeepInView } from '../../../shared/components';
 import { CONTENT_COLUMN, GUTTER, SPACING } from '../../../shared/styles';
 import { findChangedSlot } from '../utils/changes';
 
