@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText, Dock, IconButton } from '../../../shared/components';
 import { useTheme } from '../../../shared/context/ThemeContext';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, RADIUS, SPACING, TYPOGRAPHY } from '../../../shared/styles';
 import { AdOffer, useRewardedAd } from '../../wallet';
 import { setDraft, useDraft } from '../stores/draftStore';
@@ -25,6 +27,10 @@ export function ChatComposer({ contextKey, tutorStatus, onSend }) {
   const draft = useDraft(contextKey);
   const [isFocused, setIsFocused] = useState(false);
   const { watchAd, hasAdFailed } = useRewardedAd();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isNarrowScreen = useIsNarrowScreen();
+  // A small phone has no room for the ad offer, the input and the keyboard together.
+  const isAdOffered = tutorStatus === 'outOfHints' && !(isKeyboardVisible && isNarrowScreen);
   const questionLength = getQuestionLength(draft);
   const isTooLong = questionLength > MAX_QUESTION_LENGTH;
   const caption = isTooLong ? TOO_LONG_CAPTION : STATUS_CAPTIONS[tutorStatus];
@@ -36,7 +42,7 @@ export function ChatComposer({ contextKey, tutorStatus, onSend }) {
 
   return (
     <Dock>
-      {tutorStatus === 'outOfHints' && <AdOffer hasAdFailed={hasAdFailed} onWatchAd={watchAd} />}
+      {isAdOffered && <AdOffer hasAdFailed={hasAdFailed} onWatchAd={watchAd} />}
       <View>
         <View style={styles.inputRow}>
           <TextInput

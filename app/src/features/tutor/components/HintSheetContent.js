@@ -19,16 +19,8 @@ export function HintSheetContent({
   onWatchAd,
   onAskQuestion,
 }) {
-  const {
-    hints,
-    nextLevel,
-    selectedLevel,
-    selectedHint,
-    tutorStatus,
-    isHintPending,
-    isInCooldown,
-    selectLevel,
-  } = useHintSheet({ problem, getFilled, onHintView });
+  const sheet = useHintSheet({ problem, getFilled, onHintView });
+  const { nextLevel, selectedLevel, tutorStatus, isInCooldown, selectLevel } = sheet;
   const scrollViewRef = useRef(null);
 
   useEffect(() => {
@@ -55,11 +47,15 @@ export function HintSheetContent({
     <View style={styles.sheet}>
       <BalanceHeader eyebrow="AI tutor" title="Work it out, step by step" />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <HintLevelButtons hints={hints} selectedLevel={selectedLevel} onSelect={selectLevel} />
+        <HintLevelButtons
+          hints={sheet.hints}
+          selectedLevel={selectedLevel}
+          onSelect={selectLevel}
+        />
         <HintPanel
           level={selectedLevel}
-          hint={selectedHint}
-          isPending={isHintPending}
+          hint={sheet.selectedHint}
+          isPending={sheet.isHintPending}
           tutorStatus={tutorStatus}
         />
       </ScrollView>

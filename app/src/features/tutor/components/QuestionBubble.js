@@ -10,7 +10,7 @@ export function QuestionBubble({ message, canRetry, onRetry }) {
   const styles = useStyles();
 
   return (
-    <View style={styles.question}>
+    <View style={message.status === 'pending' ? styles.pendingQuestion : styles.question}>
       <View style={styles.bubble}>
         <AppText selectable color="onOcean">
           {message.text}
@@ -42,6 +42,7 @@ export function QuestionBubble({ message, canRetry, onRetry }) {
 
 const useStyles = createThemedStyles((colors) => ({
   question: { gap: SPACING.xs },
+  pendingQuestion: { gap: SPACING.md },
   bubble: {
     alignSelf: 'flex-end',
     maxWidth: '85%',
