@@ -1,12 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardListItem } from './CardListItem';
 import { AppText } from '../../../shared/components';
 import { GUTTER, SPACING } from '../../../shared/styles';
 import { formatCount } from '../../../shared/utils/formatCount';
+
+const ROWS_PER_SCREEN = 6;
+const MOUNTED_SCREEN_COUNT = 3;
 
 /** Previews of `cards` under their count. It returns to the top when the search `terms` change. */
 export function CardList({ cards, terms }) {
@@ -17,8 +19,9 @@ export function CardList({ cards, terms }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [terms]);
 
+  // FlashList 2.0.2 throws when the layout event of a row arrives after a keystroke removed it.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={cards}
       renderItem={({ item }) => <CardListItem card={item} terms={terms} />}
@@ -28,7 +31,9 @@ export function CardList({ cards, terms }) {
           {formatCount(cards.length, 'card')}
         </AppText>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xs }}
