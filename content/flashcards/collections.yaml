@@ -90,7 +90,7 @@ cards:
     body: |-
       `HashSet` is unordered with O(1) lookups on average; `TreeSet` stays sorted at O(log n) and answers range queries.
 
-      They also disagree about duplicates. One asks `hashCode()` and `equals()`, but the tree **only asks its ordering**, so a different element that compares as zero never gets added.
+      To detect duplicates, `HashSet` uses `hashCode()` and `equals()`, but `TreeSet` **uses only its ordering**, so a different element that compares as zero never gets added.
     snippet:
       form: statements
       code: |
@@ -236,7 +236,7 @@ cards:
         Map<String, Integer> hits =
             new ConcurrentHashMap<>();
         hits.merge("home", 1, Integer::sum);
-    source: 'JDK 25 Javadoc and source: java.util.concurrent.ConcurrentHashMap (putVal, merge)'
+    source: 'JDK 25 Javadoc and source: java.util.concurrent.ConcurrentHashMap (putVal, merge); JDK 7u40 and 8u source: ConcurrentHashMap (implementation overview)'
 
   - id: extends-vs-super-wildcards
     title: '? extends T vs ? super T'
@@ -244,7 +244,7 @@ cards:
     body: |-
       Use `? extends T` for a parameter you read `T` values from, and `? super T` for one you write them to: **producer extends, consumer super** (PECS).
 
-      The exact type is unknown, so the first accepts only `null` in `add()`, and the second returns only `Object`. To do both, drop the wildcard.
+      The exact type is unknown: with `extends` you can add only `null`, and with `super` you read only `Object`. To read and write, use plain `T`.
     snippet:
       form: members
       code: |
@@ -264,7 +264,7 @@ cards:
       That requires **at least 64 buckets**; a smaller table is resized instead. When a resize splits a tree, a part with 6 entries or fewer turns back into a list.
 
       The tree orders by hash, then `compareTo()`, giving O(log n) lookups. Keys with identical hashes that aren't `Comparable` still cost O(n).
-    source: 'JDK 25 source: java.util.HashMap (implementation notes, putVal, treeifyBin, UNTREEIFY_THRESHOLD, MIN_TREEIFY_CAPACITY)'
+    source: 'JDK 25 source: java.util.HashMap (implementation notes, putVal, treeifyBin, UNTREEIFY_THRESHOLD, MIN_TREEIFY_CAPACITY); JDK 7u and Dragonwell 8 source: java.util.HashMap'
 
   - id: load-factor-and-resizing
     title: Load factor and resizing

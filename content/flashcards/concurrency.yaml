@@ -209,7 +209,7 @@ cards:
 
       Program order gives you this within a thread. Across threads, the main pairs are an unlock and a later lock of the **same** monitor, a volatile write and later reads of that field, `start()` and the new thread, and a thread's end and `join()`.
 
-      The relation is transitive. Sleeping establishes nothing.
+      The relation is transitive. `sleep()` guarantees no visibility.
     source: 'JDK 25 Javadoc: java.util.concurrent package summary (Memory Consistency Properties). JLS 17.3 Sleep and Yield'
 
   - id: future-vs-completablefuture

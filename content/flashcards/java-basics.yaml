@@ -20,7 +20,7 @@ cards:
     title: Autoboxing and the Integer cache
     kind: internals
     body: |-
-      Autoboxing is the compiler calling `Integer.valueOf()` for you, and that method reuses cached objects for at least **-128 to 127**.
+      Autoboxing converts a primitive to its wrapper by calling `valueOf()`, and `Integer` reuses cached objects for at least **-128 to 127**.
 
       Larger values normally get a new object each time. Code that compares boxed ids with `==` therefore passes its tests on small numbers and fails in production. Compare them with `equals()`.
     snippet:
@@ -186,7 +186,7 @@ cards:
       You compile with a JDK and need only a runtime in production. Since Java 9, `jlink` can assemble one from just the modules you use.
 
       Mind the trade-off in slim container images: the diagnostic tools may be missing on the day you need them.
-    source: 'JDK 25 manuals: java(1), javac(1), jlink(1), jcmd(1)'
+    source: 'JDK 25 manuals: java(1), javac(1), jlink(1), jcmd(1); JDK 25 Javadoc: module jdk.jlink (@since)'
 
   - id: reference-equality-vs-equals
     title: == vs equals()
@@ -239,7 +239,7 @@ cards:
           names.add("Ada"); // caller sees
           names = null; // caller doesn't
         }
-    source: 'JLS 8.4.1 (excerpt)'
+    source: 'JLS 8.4.1 (excerpt); The Java Tutorials: Passing Information to a Method or a Constructor'
 
   - id: compact-strings
     title: Compact strings
@@ -257,7 +257,7 @@ cards:
         // 2
       output: |
         2
-    source: 'JDK 25 source: String.coder; Javadoc: java.lang.String.length; java(1): -XX:-CompactStrings'
+    source: "JDK 25 source: String.coder; Javadoc: java.lang.String.length; java(1): -XX:-CompactStrings; What's New in Oracle JDK 9: JEP 254 (excerpt of a copy)"
 
   - id: double-vs-bigdecimal
     title: double vs BigDecimal

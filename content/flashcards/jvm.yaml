@@ -4,7 +4,7 @@ cards:
     title: How the garbage collector finds unreachable objects
     kind: internals
     body: |-
-      It finds the live objects instead: it follows references from **GC roots**, such as thread stacks and static fields, and whatever it doesn't reach is garbage.
+      The collector marks live objects by following references from **GC roots**, such as thread stacks and static fields, and whatever it doesn't reach is garbage.
 
       Nothing counts references, so objects that only point at each other are collected too. You don't control when that happens; even `System.gc()` is only a suggestion.
     snippet:
@@ -89,7 +89,7 @@ cards:
 
       A **soft** one is cleared as memory runs short, at the latest before an `OutOfMemoryError`.
 
-      A **weak** one is cleared once the collector finds nothing stronger. `WeakHashMap` holds its keys this way, so a value that points to its own key never leaves.
+      A **weak** one is cleared once the collector finds nothing stronger. `WeakHashMap` holds its keys this way, so an entry leaks if its value references its key.
 
       A **phantom** reference only signals that cleanup can start; its `get()` always returns null.
     source: 'JDK 25 Javadoc: java.lang.ref package summary, SoftReference, WeakReference, PhantomReference, java.util.WeakHashMap'
@@ -170,7 +170,7 @@ cards:
       For a hang, deadlock or CPU spike, run `jcmd <pid> Thread.print` a few times and compare the stacks. To include all virtual threads, use `Thread.dump_to_file` (Java 21).
 
       For a leak, use `GC.heap_dump` with a file name. Be careful in production: it pauses the application, and the file contains any passwords or customer data in the heap.
-    source: 'JDK 25 jcmd(1): Thread.print, Thread.dump_to_file, GC.heap_dump'
+    source: 'JDK 25 jcmd(1): Thread.print, Thread.dump_to_file, GC.heap_dump; JDK 25 Javadoc: HotSpotDiagnosticMXBean.dumpThreads (@since)'
 
   - id: metaspace-vs-permgen
     title: Metaspace vs PermGen
@@ -180,5 +180,5 @@ cards:
 
       PermGen had a small fixed maximum, which applications with many classes often hit. Metaspace is native memory outside the heap. It grows on demand and has no overall limit unless you set `-XX:MaxMetaspaceSize`, so `-Xmx` doesn't cover it.
 
-      The classic leak survived the move. Ordinary classes are unloaded only along with their class loader, and one stray reference after a redeploy retains them all.
+      Metaspace can still leak. Ordinary classes are unloaded only along with their class loader, and one stray reference after a redeploy retains them all.
     source: 'JDK 25 java(1): -XX:MaxMetaspaceSize; JDK 17 java(1): -XX:MaxPermSize; JDK 25 Javadoc: MethodHandles.Lookup.defineHiddenClass (unloading)'

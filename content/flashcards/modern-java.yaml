@@ -56,7 +56,7 @@ cards:
     body: |-
       A type pattern tests a value's type and binds it to a variable in one step, with no cast. It works in `instanceof` from Java 16 and in `switch` from 21, where `when` adds a guard.
 
-      Put specific cases before general ones. `default` doesn't match null, so without `case null` the switch **throws**.
+      Put specific cases before general ones. Without `case null`, a null value **throws**, even with a `default`.
     snippet:
       form: statements
       minJavaVersion: 21
@@ -142,12 +142,12 @@ cards:
     title: Carrier threads and pinning
     kind: internals
     body: |-
-      A virtual thread runs on a platform thread called its **carrier** and releases it when it blocks. It is **pinned** when it can't, so the carrier blocks too.
+      A virtual thread runs on a platform thread called its **carrier** and releases it while blocked. A **pinned** thread can't, so its carrier blocks too.
 
       By default there's about one carrier per processor, and a few pinned threads can stall the rest.
 
       In Java 21, blocking inside `synchronized` pins, hence the advice to use `ReentrantLock`. Java 24 fixed that. A native frame on the stack still pins; look for `jdk.VirtualThreadPinned` events in Flight Recorder.
-    source: 'JDK 25 Javadoc: java.lang.Thread (Virtual threads); source: jdk.internal.vm.Continuation.Pinned; lib/jfr/default.jfc; JEP 491 implementation review (excerpt)'
+    source: 'JDK 25 Javadoc: java.lang.Thread (Virtual threads); source: jdk.internal.vm.Continuation.Pinned; lib/jfr/default.jfc; JEP 491 implementation review (excerpt); JDK-8338813; dev.java: Virtual Threads (Java 21)'
 
   - id: record-patterns
     title: Record patterns
@@ -176,7 +176,7 @@ cards:
     body: |-
       Both pass context without parameters, but a `ScopedValue` is **read-only and lasts for one call**, while a `ThreadLocal` can be set anywhere and stays until removed.
 
-      Forget `remove()` on a pooled thread, and the next request sees stale data. A scoped value, standard since Java 25, unbinds itself. Only subtasks of a `StructuredTaskScope` inherit it.
+      Forget `remove()` on a pooled thread, and the next request sees stale data. A scoped value, standard since Java 25, unbinds itself. Only `StructuredTaskScope` (preview) subtasks inherit it.
     snippet:
       form: statements
       minJavaVersion: 25

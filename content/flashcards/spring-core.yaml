@@ -120,7 +120,7 @@ cards:
     title: Caching with @Cacheable
     kind: concept
     body: |-
-      A proxy looks up the arguments in a cache and **skips the method on a hit**. `@CachePut` always runs and stores; `@CacheEvict` removes. None of it works without `@EnableCaching`.
+      A proxy caches results by argument and **skips the method on a hit**. `@CachePut` always runs and stores; `@CacheEvict` removes. None of it works without `@EnableCaching`.
 
       Expiry is the provider's job. Boot's fallback is a plain concurrent map that never expires entries, so configure Caffeine or Redis.
     snippet:

@@ -212,7 +212,7 @@ cards:
     body: |-
       Isolation sets how much a transaction sees of concurrent ones.
 
-      `READ_UNCOMMITTED` allows **dirty reads** of uncommitted data, and `READ_COMMITTED` stops them. `REPEATABLE_READ` also keeps a row from changing between reads. `SERIALIZABLE` rules out **phantoms** too: new rows appearing in a repeated query.
+      `READ_UNCOMMITTED` allows **dirty reads** of uncommitted data, and `READ_COMMITTED` stops them. `REPEATABLE_READ` also stops **non-repeatable reads** of a row. `SERIALIZABLE` rules out **phantoms** too: new rows appearing in a repeated query.
 
       Unless you choose one, Spring uses the database's default. A method that joins an existing transaction has its own `isolation` setting silently ignored.
     source: 'Spring Framework 7.1.1 Javadoc: Isolation; Spring Framework 7.1.1 reference: Transaction Propagation'
@@ -223,7 +223,7 @@ cards:
     body: |-
       By default, only **unchecked** ones: `RuntimeException` and `Error`. A checked exception **commits**, unless you set `rollbackFor` or, from Spring 6.2, change the global default.
 
-      Catching doesn't always save you. If the exception already left an inner transactional method that joined yours, the transaction is rollback-only and your commit fails.
+      If an unchecked one leaves an inner transactional method that joined yours, the transaction is rollback-only: even if you catch it, your commit fails.
     snippet:
       form: spring
       code: |
@@ -231,7 +231,7 @@ cards:
             rollbackFor = IOException.class)
         public void importOrders()
             throws IOException { }
-    source: 'Spring Framework 7.1.1 reference: Rolling Back a Declarative Transaction, Using @Transactional, Transaction Propagation'
+    source: 'Spring Framework 7.1.1 reference: Rolling Back a Declarative Transaction, Using @Transactional, Transaction Propagation; Spring Framework 7.1.1 source: TransactionAspectSupport.completeTransactionAfterThrowing'
 
   - id: why-self-invocation-skips-the-proxy
     title: Why self-invocation skips the proxy

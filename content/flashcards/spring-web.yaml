@@ -230,11 +230,9 @@ cards:
     title: CORS vs CSRF
     kind: comparison
     body: |-
-      CORS is a **permission**, and CSRF is an **attack**.
+      **CORS** headers tell browsers which other origins may read a server's responses. **CSRF**, cross-site request forgery, is an attack: a hostile page makes the browser send a request carrying your cookies.
 
-      With CORS headers, a server tells browsers which other origins may read its responses. It doesn't stop curl.
-
-      In CSRF, a hostile page makes the browser send a request carrying your cookies. CORS alone is no defense, since a form POST needs no preflight. Spring Security therefore demands a token on unsafe methods. Turn that off only when no credential is sent automatically, as in a bearer-token API.
+      CORS doesn't stop curl, or a forged form POST, which needs no preflight. Spring Security therefore demands a CSRF token on state-changing requests. Turn that off only when no credential is sent automatically, as in a bearer-token API.
     source: 'Spring Framework 7.1.1 reference: CORS; Spring Security 7.2.1 reference: Cross Site Request Forgery (CSRF), CORS'
 
   - id: security-filter-chain

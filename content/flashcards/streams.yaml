@@ -63,9 +63,9 @@ cards:
       form: statements
       code: |
         var stream = List.of(1, 2).stream();
+        stream.count(); // 2
         stream.count();
         // throws IllegalStateException
-        stream.count();
     source: 'JDK 25 Javadoc: java.util.stream package summary'
 
   - id: intermediate-vs-terminal-operations
@@ -200,7 +200,7 @@ cards:
     body: |-
       `Optional` is a **return type** that tells the caller there may be no result. It wasn't designed for fields or parameters, and should never itself be null.
 
-      Chain `map()` and `filter()`, then finish with `orElse()` or `orElseThrow()`. A bare `get()` merely trades one exception for another. Wrap nullable values with `ofNullable()`, since `of(null)` throws.
+      Chain `map()` and `filter()`, then finish with `orElse()` or `orElseThrow()`. Avoid a bare `get()`, which throws when there's no value. Wrap nullable values with `ofNullable()`, since `of(null)` throws.
     snippet:
       form: members
       code: |
