@@ -78,6 +78,3 @@ tests:
     expected: true
   - input: { s: 'aa', t: 'bb' }
     expected: false
-trace:
-  indexes:
-    counts: [c]

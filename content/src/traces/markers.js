@@ -1,6 +1,4 @@
 const INDEX_EXPRESSION = /^(\w+)([+-]\d+)?$/;
-const LETTER_LITERAL = /^'[a-z]'$/;
-const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
 
 /** Returns the marker text of an entry of `trace.indexes`: "i", "i-1" or "row,col". */
 export function getMarkerName(index) {
@@ -9,10 +7,7 @@ export function getMarkerName(index) {
 
 function evaluateIndex(expression, scope) {
   const [, name, offset = 0] = expression.match(INDEX_EXPRESSION) ?? [];
-  const literal = scope.get(name)?.value;
-  // A char variable indexes a table of the letters a to z.
-  const index = LETTER_LITERAL.test(literal) ? literal.charCodeAt(1) - FIRST_LETTER_CODE : literal;
-  return Number(index) + Number(offset);
+  return Number(scope.get(name)?.value) + Number(offset);
 }
 
 /**

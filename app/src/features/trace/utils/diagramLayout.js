@@ -13,7 +13,7 @@ const LIST = { cornerRadius: RADIUS.cell, hasArrows: true, maxColumnPitch: 68, r
 const TREE = { cornerRadius: NODE_HEIGHT / 2, hasArrows: false, maxColumnPitch: 42, rowPitch: 44 };
 const STYLE_BY_KIND = {
   linkedList: LIST,
-  doublyLinkedList: LIST,
+  doublyLinkedList: { ...LIST, hasMovingNodes: true },
   tree: TREE,
   trie: TREE,
   graph: { ...TREE, hasArrows: true, maxColumnPitch: 52, rowPitch: 46 },
@@ -76,6 +76,7 @@ export function getDiagramLayout(slot, width) {
   const style = STYLE_BY_KIND[slot.kind];
   const diagrams = slot.values.map(decodeDiagram);
   const nodes = diagrams.flatMap((diagram) => diagram.nodes);
+  const nodeByPosition = new Map(nodes.map((node) => [`${node.column}:${node.row}`, node]));
   const lastColumn = Math.max(...nodes.map((node) => node.column));
   const lastRow = Math.max(...nodes.map((node) => node.row));
   const labels = nodes.map((node) => node.label);
@@ -99,6 +100,7 @@ export function getDiagramLayout(slot, width) {
   return {
     height: top + lastRow * rowPitch + NODE_HEIGHT / 2 + margins.bottom,
     nodeWidth,
+    fixedNodes: style.hasMovingNodes ? [] : [...nodeByPosition.values()],
     cornerRadius: style.cornerRadius,
     hasArrows: style.hasArrows,
     getCenter: ({ column, row }) => ({ x: left + column * columnPitch, y: top + row * rowPitch }),

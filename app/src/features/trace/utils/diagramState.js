@@ -48,6 +48,22 @@ export function getDiagramState(slot, state, previousState) {
   return { nodes, edges };
 }
 
+/** Returns an outline for each position of `layout` whose node does not exist in `diagram`. */
+export function getVacantNodes(diagram, layout) {
+  return layout.fixedNodes
+    .filter(
+      ({ column, row }) =>
+        !diagram.nodes.some((node) => node.column === column && node.row === row),
+    )
+    .map(({ id, column, row }) => ({
+      id: `vacant:${id}`,
+      column,
+      row,
+      label: '',
+      status: 'empty',
+    }));
+}
+
 /** Returns each node of `diagram` with its pointers and links, for a screen reader. */
 export function describeDiagram(diagram) {
   const descriptions = diagram.nodes.map(({ id, label, pointers }) => {

@@ -16,12 +16,12 @@ function movePoint({ x, y }, angle, distance) {
   return { x: x + Math.cos(angle) * distance, y: y + Math.sin(angle) * distance };
 }
 
-/** Edges between the same two nodes run side by side, in their order from top to bottom. */
+/** Edges between the same two nodes run side by side, with back links at the bottom. */
 function getLaneOffset(edge, edges) {
   const ends = [edge.source, edge.target];
-  const lanes = edges.filter(
-    ({ source, target }) => ends.includes(source) && ends.includes(target),
-  );
+  const lanes = edges
+    .filter(({ source, target }) => ends.includes(source) && ends.includes(target))
+    .sort((first, second) => first.isBackLink - second.isBackLink);
   const { source, target } = edge;
   const direction = Math.sign(target.column - source.column || target.row - source.row);
   return direction * (lanes.indexOf(edge) - (lanes.length - 1) / 2) * LANE_WIDTH;

@@ -26,7 +26,7 @@ export function abbreviateCallStack(callStack) {
   });
 }
 
-/** Splits the `input` of a trace into its parameters or calls, the units in which it wraps. */
+/** Splits the `input` of a trace into its parameters, calls and rows, the units in which it wraps. */
 export function splitInput(input) {
-  return input.split(/(?<=,) (?=\w+ = |\w+\()/);
+  return input.split(/(?<=,) (?=\w+ = |\w+\(|[["])/);
 }

@@ -7,6 +7,7 @@ import { TYPOGRAPHY } from '../../../../shared/styles';
 import { NODE_HEIGHT } from '../../utils/diagramLayout';
 
 const BASELINE_OFFSET = 4.2;
+const DASH_PATTERN = [3, 3];
 const RING_RADIUS = NODE_HEIGHT / 2 - 3.5;
 
 /** A node centered on `x` and `y`, in the colors of `status`. `isTerminal` adds a ring. */
@@ -33,6 +34,7 @@ export const DiagramNode = memo(function DiagramNode({
         fill={colors[fill]}
         stroke={status === 'unchanged' ? colors.tokenBorder : colors[border]}
         strokeWidth={1.5}
+        strokeDasharray={status === 'empty' ? DASH_PATTERN : undefined}
       />
       {isTerminal && <Circle cx={x} cy={y} r={RING_RADIUS} fill="none" stroke={colors[text]} />}
       <Text

@@ -7,7 +7,7 @@ import { ValueFrame } from './ValueFrame';
 import { AppText } from '../../../../shared/components';
 import { useTheme } from '../../../../shared/context/ThemeContext';
 import { getDiagramLayout } from '../../utils/diagramLayout';
-import { describeDiagram, getDiagramState } from '../../utils/diagramState';
+import { describeDiagram, getDiagramState, getVacantNodes } from '../../utils/diagramState';
 import { getEdgePath } from '../../utils/edgePath';
 import { getMarkerNames } from '../../utils/markers';
 
@@ -45,7 +45,7 @@ export function NodeDiagram({ slot, state, previousState, width }) {
             strokeLinejoin="round"
           />
         ))}
-        {diagram.nodes.map((node) => (
+        {[...getVacantNodes(diagram, layout), ...diagram.nodes].map((node) => (
           <DiagramNode
             key={node.id}
             {...layout.getCenter(node)}
@@ -66,7 +66,7 @@ export function NodeDiagram({ slot, state, previousState, width }) {
 
 function getLegend({ nodes, edges }) {
   if (nodes.length === 0) return 'none yet';
-  if (nodes.some((node) => node.isTerminal)) return 'ring: a word ends';
+  if (nodes.some((node) => node.isTerminal)) return 'ring: word end';
   if (edges.some((edge) => edge.isBackLink)) return 'faint arrow: prev';
   return undefined;
 }
