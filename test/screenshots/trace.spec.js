@@ -57,3 +57,8 @@ test('last step', async ({ page }) => {
   await openTrace(page, 'reverse-linked-list', 1);
   await captureScreen(page, 'trace-last-step');
 });
+
+test('last step with a long result', async ({ page }) => {
+  await openTrace(page, 'sudoku-solver', 1);
+  await captureScreen(page, 'trace-long-result');
+});

@@ -1,16 +1,16 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Dock, IconButton } from '../../../shared/components';
+import { PlaybackButtons } from './PlaybackButtons';
+import { AppText, Dock } from '../../../shared/components';
 import { useTheme } from '../../../shared/context/ThemeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/styles';
 
 // Below this window height the controls share one row, which leaves more room for the panels.
 const MIN_REGULAR_HEIGHT = 720;
-const REGULAR_PLAY_BUTTON_SIZE = 56;
 
-/** The slider and the previous, play and next buttons. `onSeek` receives a step index. */
-export function PlaybackControls({ stepIndex, stepCount, isPlaying, onSeek, onTogglePlayback }) {
+/** The slider and the buttons, which call the `actions` of `usePlayback`. */
+export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
@@ -32,8 +32,8 @@ export function PlaybackControls({ stepIndex, stepCount, isPlaying, onSeek, onTo
             step={1}
             value={stepNumber}
             tapToSeek
-            onSlidingStart={() => onSeek(stepIndex)}
-            onValueChange={(value) => onSeek(Math.round(value) - 1)}
+            onSlidingStart={() => actions.seekToStep(stepIndex)}
+            onValueChange={(value) => actions.seekToStep(Math.round(value) - 1)}
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.border}
             thumbTintColor={colors.primaryBorder}
@@ -48,36 +48,16 @@ export function PlaybackControls({ stepIndex, stepCount, isPlaying, onSeek, onTo
             {isCompact ? `${stepNumber}/${stepCount}` : position}
           </AppText>
         </View>
-        <View style={[styles.buttons, isCompact && styles.compactButtons]}>
-          <IconButton
-            label="Previous step"
-            icon="play-skip-back"
-            tone="neutral"
-            disabled={stepNumber === 1}
-            onPress={() => onSeek(stepIndex - 1)}
-          />
-          <IconButton
-            {...getPlayButton(isPlaying, stepNumber === stepCount)}
-            tone="primary"
-            size={isCompact ? MIN_TOUCH_SIZE : REGULAR_PLAY_BUTTON_SIZE}
-            onPress={onTogglePlayback}
-          />
-          <IconButton
-            label="Next step"
-            icon="play-skip-forward"
-            tone="neutral"
-            disabled={stepNumber === stepCount}
-            onPress={() => onSeek(stepIndex + 1)}
-          />
-        </View>
+        <PlaybackButtons
+          actions={actions}
+          isPlaying={isPlaying}
+          isFirstStep={stepNumber === 1}
+          isLastStep={stepNumber === stepCount}
+          isCompact={isCompact}
+        />
       </View>
     </Dock>
   );
-}
-
-function getPlayButton(isPlaying, isLastStep) {
-  if (isPlaying) return { label: 'Pause', icon: 'pause' };
-  return isLastStep ? { label: 'Replay', icon: 'refresh' } : { label: 'Play', icon: 'play' };
 }
 
 const styles = StyleSheet.create({
@@ -89,11 +69,4 @@ const styles = StyleSheet.create({
   // Wide enough for three-digit numbers, so that the slider keeps its length while it is dragged.
   position: { minWidth: 108 },
   compactPosition: { minWidth: 54 },
-  buttons: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-  },
-  compactButtons: { gap: SPACING.xs },
 });

@@ -4,6 +4,9 @@ import { AppText, Icon } from '../../../shared/components';
 import { createThemedStyles, SPACING } from '../../../shared/styles';
 import { describeStep } from '../utils/stepText';
 
+// A longer result, such as a Sudoku board, would cover the code. The values panel draws it in full.
+const MAX_RESULT_LINE_COUNT = 3;
+
 /** Says whether the highlighted line of `step` has run, and what it evaluated to. */
 export function StepStatus({ step }) {
   const styles = useStyles();
@@ -29,8 +32,13 @@ export function RunResult({ step, output }) {
   return (
     <View role="alert" style={[styles.bar, styles.resultBar]}>
       <Icon name="checkmark-circle" size={16} color="onPrimary" />
-      <AppText variant="captionStrong" color="onPrimary" style={styles.text}>
-        {step.result === undefined ? 'Finished with' : 'Returned'}{' '}
+      <AppText
+        variant="captionStrong"
+        color="onPrimary"
+        numberOfLines={MAX_RESULT_LINE_COUNT}
+        style={styles.text}
+      >
+        {step.result === undefined ? 'Result' : 'Returned'}{' '}
         <AppText variant="code" color="onPrimary">
           {output}
         </AppText>

@@ -10,7 +10,7 @@ import { usePlayback } from '../hooks/usePlayback';
 /** Steps through the decoded `trace` of `code`. */
 export function TracePlayer({ code, trace }) {
   const stepCount = trace.steps.length;
-  const { stepIndex, isPlaying, seekToStep, togglePlayback } = usePlayback(stepCount);
+  const { stepIndex, isPlaying, actions } = usePlayback(stepCount);
   const step = trace.steps[stepIndex];
 
   return (
@@ -29,8 +29,7 @@ export function TracePlayer({ code, trace }) {
         stepIndex={stepIndex}
         stepCount={stepCount}
         isPlaying={isPlaying}
-        onSeek={seekToStep}
-        onTogglePlayback={togglePlayback}
+        actions={actions}
       />
     </>
   );

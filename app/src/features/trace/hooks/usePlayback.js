@@ -1,8 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 const STEP_INTERVAL_MS = 900;
 
-/** Holds the position in a trace of `stepCount` steps. Moving by hand pauses the playback. */
+/**
+ * Holds the position in a trace of `stepCount` steps. `actions` keeps its identity, and moving by
+ * hand pauses the playback.
+ */
 export function usePlayback(stepCount) {
   const [{ stepIndex, isPlaying }, setPlayback] = useState({ stepIndex: 0, isPlaying: false });
   const lastIndex = stepCount - 1;
@@ -17,14 +20,21 @@ export function usePlayback(stepCount) {
     return () => clearTimeout(timer);
   }, [isPlaying, stepIndex, lastIndex]);
 
-  const seekToStep = useCallback(
-    (index) => setPlayback({ stepIndex: index, isPlaying: false }),
-    [],
-  );
+  const actions = useMemo(() => {
+    const pauseAt = (index) => ({
+      stepIndex: Math.min(lastIndex, Math.max(0, index)),
+      isPlaying: false,
+    });
+    return {
+      seekToStep: (index) => setPlayback(pauseAt(index)),
+      moveBySteps: (offset) => setPlayback((playback) => pauseAt(playback.stepIndex + offset)),
+      togglePlayback: () =>
+        setPlayback((playback) => ({
+          stepIndex: playback.stepIndex === lastIndex ? 0 : playback.stepIndex,
+          isPlaying: !playback.isPlaying,
+        })),
+    };
+  }, [lastIndex]);
 
-  function togglePlayback() {
-    setPlayback({ stepIndex: stepIndex === lastIndex ? 0 : stepIndex, isPlaying: !isPlaying });
-  }
-
-  return { stepIndex, isPlaying, seekToStep, togglePlayback };
+  return { stepIndex, isPlaying, actions };
 }

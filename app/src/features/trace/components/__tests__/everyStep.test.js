@@ -17,20 +17,33 @@ function createStepView(trace, step) {
   );
 }
 
-/** Returns the texts, accessible names and SVG paths in the rendered `node`. */
-function collectTexts(node) {
-  if (typeof node === 'string') return [node];
-  const { 'aria-label': label, d: path, content } = node.props;
-  return [label, path, content, ...(node.children ?? []).flatMap(collectTexts)].filter(Boolean);
+/** Adds the texts, accessible names and SVG paths of the rendered `nodes` to the Set `texts`. */
+function collectTexts(nodes, texts) {
+  for (const node of nodes) {
+    if (typeof node === 'string') {
+      texts.add(node);
+    } else {
+      texts.add(node.props['aria-label'] ?? node.props.d ?? node.props.content ?? '');
+      collectTexts(node.children ?? [], texts);
+    }
+  }
 }
 
 function renderEveryStep(trace) {
+  const texts = new Set();
   render(createStepView(trace, trace.steps[0]));
-  return trace.steps.flatMap((step) => {
+  for (const step of trace.steps) {
     screen.rerender(createStepView(trace, step));
-    return screen.toJSON().flatMap(collectTexts);
-  });
+    collectTexts(screen.toJSON(), texts);
+  }
+  return [...texts];
 }
+
+// React's development build captures a stack trace for each element, which dominates the run time.
+beforeAll(() => {
+  jest.replaceProperty(Error, 'stackTraceLimit', 0);
+});
+afterAll(() => jest.restoreAllMocks());
 
 describe.each(PROBLEMS)('the trace of $id', ({ id, codeTemplate }) => {
   it('renders every step without an unformatted value', () => {

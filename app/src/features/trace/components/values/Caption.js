@@ -1,21 +1,21 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { createThemedStyles } from '../../../../shared/styles';
 import { MARKER_FONT } from '../../utils/metrics';
 
-/** The marker `names` that point to a cell, one per line, or else its `index`. */
-export function Caption({ names, index, style }) {
+/** The `markerText` that names the variables on a cell, or its `index` if that text is empty. */
+export const Caption = memo(function Caption({ markerText, index, width, style }) {
   const styles = useStyles();
-  const isMarked = names.length > 0;
 
   return (
-    <Text style={[styles.index, isMarked && styles.marker, style]}>
-      {isMarked ? names.join('\n') : index}
+    <Text style={[markerText ? styles.marker : styles.index, { width }, style]}>
+      {markerText || index}
     </Text>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   index: { ...MARKER_FONT, color: colors.textMuted, textAlign: 'center' },
-  marker: { color: colors.success },
+  marker: { ...MARKER_FONT, color: colors.success, textAlign: 'center' },
 }));

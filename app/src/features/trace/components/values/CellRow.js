@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Caption } from './Caption';
@@ -26,35 +26,41 @@ export function CellRow({ slot, note, cells, textLists, captionLineCount, width,
   const minHeight = (CELL_HEIGHT + captionHeight) * fontScale + CAPTION_GAP;
   const visibleCells = cells?.length > 0 ? cells : [EMPTY_CELL];
 
-  function renderCell({ text, status, names = [], index }, cellWidth) {
-    return (
-      <>
-        <Cell
-          text={text}
-          status={status}
-          width={cellWidth}
-          minHeight={CELL_HEIGHT * fontScale}
-          borderRadius={slot.holdsNodes ? RADIUS.pill : RADIUS.cell}
-        />
-        {captionLineCount > 0 && (
-          <Caption names={names} index={index} style={{ width: CAPTION_WIDTH * fontScale }} />
-        )}
-      </>
-    );
-  }
-
   return (
     <ValueFrame name={slot.name} note={note} description={describeCells(cells)}>
       <View style={styles.row}>
-        {cellWidths.map((cellWidth, index) => (
-          <View key={index} style={[styles.column, { width: cellWidth, minHeight }]}>
-            {index < visibleCells.length && renderCell(visibleCells[index], cellWidth)}
-          </View>
-        ))}
+        {cellWidths.map((cellWidth, position) => {
+          const { names = [], ...cell } = visibleCells[position] ?? {};
+          return (
+            <CellColumn
+              key={position}
+              {...cell}
+              markerText={names.join('\n')}
+              width={cellWidth}
+              minHeight={minHeight}
+              borderRadius={slot.holdsNodes ? RADIUS.pill : RADIUS.cell}
+              fontScale={fontScale}
+            />
+          );
+        })}
       </View>
     </ValueFrame>
   );
 }
+
+/** Without a `status`, the column only reserves its room. */
+const CellColumn = memo(function CellColumn({ markerText, index, minHeight, fontScale, ...cell }) {
+  const hasCaption = markerText !== '' || index !== undefined;
+
+  return (
+    <View style={[styles.column, { width: cell.width, minHeight }]}>
+      {cell.status && <Cell {...cell} minHeight={CELL_HEIGHT * fontScale} />}
+      {hasCaption && (
+        <Caption markerText={markerText} index={index} width={CAPTION_WIDTH * fontScale} />
+      )}
+    </View>
+  );
+});
 
 function describeCells(cells) {
   if (!cells) return 'not set';
