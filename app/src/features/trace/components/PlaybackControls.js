@@ -63,7 +63,7 @@ export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
 const styles = StyleSheet.create({
   regularControls: { marginTop: -SPACING.sm },
   compactControls: { flexDirection: 'row', gap: SPACING.sm, marginVertical: -SPACING.xs },
-  sliderRow: { flexDirection: 'row', alignItems: 'center' },
+  sliderRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   compactSliderRow: { flex: 1 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
   // Wide enough for three-digit numbers, so that the slider keeps its length while it is dragged.
