@@ -21,6 +21,12 @@ export function tapTricky(page) {
 
 /** Drags a finger up over the middle half of the current card. */
 export async function swipeUp(page) {
+  const sendSwipe = await prepareSwipeUp(page);
+  await sendSwipe();
+}
+
+/** Locates the current card, and resolves to a function that sends the touches of `swipeUp`. */
+export async function prepareSwipeUp(page) {
   // A trial tap waits until the card has stopped moving.
   await getCurrentCard(page).tap({ trial: true });
   const { x, y, width, height } = await getCurrentCard(page).boundingBox();
@@ -34,10 +40,12 @@ export async function swipeUp(page) {
     return client.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
-  await dispatchTouch('touchStart', [getPoint(0)]);
-  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    await dispatchTouch('touchMove', [getPoint(step / SWIPE_STEP_COUNT)]);
-  }
-  await dispatchTouch('touchEnd', []);
-  await client.detach();
+  return async function sendSwipe() {
+    await dispatchTouch('touchStart', [getPoint(0)]);
+    for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+      await dispatchTouch('touchMove', [getPoint(step / SWIPE_STEP_COUNT)]);
+    }
+    await dispatchTouch('touchEnd', []);
+    await client.detach();
+  };
 }
