@@ -7,26 +7,26 @@ import { useReminderSync } from './features/settings';
 import { useDailyHintGrant } from './features/wallet';
 import { loadStoredData } from './loadStoredData';
 import { StartupGate, ToastHost } from './shared/components';
+import { PaletteProvider, usePalette } from './shared/context/PaletteContext';
 import { useServices } from './shared/context/ServicesContext';
-import { ThemeProvider, useTheme } from './shared/context/ThemeContext';
 
 export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeProvider>
+        <PaletteProvider>
           <StartupGate loadData={loadStoredData}>
             <RootStack />
           </StartupGate>
           <ToastHost />
-        </ThemeProvider>
+        </PaletteProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
 
 function RootStack() {
-  const { colorScheme, colors } = useTheme();
+  const { colorScheme, colors } = usePalette();
   const { adService, AdHost } = useServices();
   const contentStyle = { backgroundColor: colors.background };
 

@@ -1,5 +1,5 @@
 import { loadCardReviews } from './features/flashcards';
-import { loadProgress } from './features/problems';
+import { loadProblemProgress } from './features/problems';
 import { loadStreak } from './features/streak';
 import { loadHints } from './features/tutor';
 import { loadWallet } from './features/wallet';
@@ -9,7 +9,7 @@ import { ensureInstallId, loadSettings } from './shared/stores/settingsStore';
 export async function loadStoredData() {
   await Promise.all([
     loadSettings(),
-    loadProgress(),
+    loadProblemProgress(),
     loadStreak(),
     loadCardReviews(),
     loadHints(),

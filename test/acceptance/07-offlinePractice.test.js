@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { solveProblem } from '../support/actions';
 import { disconnectNetwork } from '../support/device';
-import { startSession, swipeUp } from '../support/feedActions';
+import { startRefreshSession, swipeUp } from '../support/feedActions';
 import { renderApp } from '../support/renderApp';
 
 describe('Acceptance check 7: offline practice', () => {
@@ -19,7 +19,7 @@ describe('Acceptance check 7: offline practice', () => {
 
   it('runs a Refresh session', async () => {
     await renderApp({ route: '/refresh' });
-    await startSession(5);
+    await startRefreshSession(5);
     await swipeUp(5);
 
     expect(screen.getByText('Session complete')).toBeOnTheScreen();
@@ -27,7 +27,7 @@ describe('Acceptance check 7: offline practice', () => {
 
   it('shows "Needs connection" in place of Ask AI', async () => {
     await renderApp({ route: '/refresh' });
-    await startSession(5);
+    await startRefreshSession(5);
 
     expect(screen.getByRole('button', { name: 'Needs connection' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Ask AI' })).not.toBeOnTheScreen();

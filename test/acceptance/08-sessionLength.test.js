@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import { startSession, swipeUp } from '../support/feedActions';
+import { startRefreshSession, swipeUp } from '../support/feedActions';
 import { FIRST_CARDS } from '../support/flashcards';
 import { renderApp } from '../support/renderApp';
 
@@ -9,7 +9,7 @@ describe('Acceptance check 8: session length', () => {
   beforeEach(async () => {
     await renderApp();
     await pressButton('Start Refresh');
-    await startSession(5);
+    await startRefreshSession(5);
   });
 
   it.each([1, 2, 3, 4, 5])('shows card %i of 5', async (cardNumber) => {

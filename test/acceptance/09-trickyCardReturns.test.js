@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
-import { layOutDeck, pressTricky, startSession, swipeUp } from '../support/feedActions';
+import { layOutDeck, pressTricky, startRefreshSession, swipeUp } from '../support/feedActions';
 import { FIRST_CARDS } from '../support/flashcards';
 import { relaunchApp, renderApp } from '../support/renderApp';
 
@@ -10,7 +10,7 @@ const FLAGGED_CARD = FIRST_CARDS[2];
 describe('Acceptance check 9: tricky card returns', () => {
   beforeEach(async () => {
     await renderApp({ route: '/refresh' });
-    await startSession(5);
+    await startRefreshSession(5);
     await swipeUp(2);
     await pressTricky();
     await swipeUp(3);
@@ -25,7 +25,7 @@ describe('Acceptance check 9: tricky card returns', () => {
 
   it('shows the flagged card first after a relaunch', async () => {
     await relaunchApp({ route: '/refresh' });
-    await startSession(5);
+    await startRefreshSession(5);
 
     expect(screen.getByRole('heading')).toHaveTextContent(FLAGGED_CARD.title);
   });

@@ -1,5 +1,5 @@
 import { getButton, openApp, tapButton } from '../support/browser/actions.js';
-import { getCurrentCard, startSession, swipeUp } from '../support/browser/feedActions.js';
+import { getCurrentCard, startRefreshSession, swipeUp } from '../support/browser/feedActions.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { createTrickyReviews, FIRST_CARDS, LONGEST_CARD } from '../support/flashcards.js';
 
@@ -14,7 +14,7 @@ test('finishes a session with touch swipes while offline', async ({ page, contex
   await openApp(page);
   await tapButton(page, 'Start Refresh');
   await context.setOffline(true);
-  await startSession(page, 5);
+  await startRefreshSession(page, 5);
   await expect(getButton(page, 'Needs connection')).toBeVisible();
 
   await swipeThroughCards(page, FIRST_CARDS.slice(0, 5));

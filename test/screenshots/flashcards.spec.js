@@ -1,6 +1,6 @@
 import { openApp, tapButton } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
-import { getCurrentCard, startSession, tapTricky } from '../support/browser/feedActions.js';
+import { getCurrentCard, startRefreshSession, tapTricky } from '../support/browser/feedActions.js';
 import { test } from '../support/browser/fixtures.js';
 import { CARDS, createTrickyReviews, LONGEST_CARD } from '../support/flashcards.js';
 
@@ -45,7 +45,7 @@ test('tricky cards due', { tag: '@tablet' }, async ({ page }) => {
 
 test('a session with flags', { tag: '@tablet' }, async ({ page }) => {
   await openApp(page, { route: '/refresh' });
-  await startSession(page, 5);
+  await startRefreshSession(page, 5);
   await captureScreen(page, 'feed-with-code');
 
   await tapTricky(page);

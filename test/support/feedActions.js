@@ -19,7 +19,7 @@ export async function layOutDeck() {
 }
 
 /** Starts a session of `sessionLength` cards from Refresh Setup. */
-export async function startSession(sessionLength) {
+export async function startRefreshSession(sessionLength) {
   await pressControl('radio', new RegExp(`^${sessionLength} cards`));
   await pressButton(`Start ${sessionLength} cards`);
   await layOutDeck();

@@ -4,7 +4,7 @@ const SWIPE_STEP_COUNT = 8;
 const FRAME_SECONDS = 0.016;
 
 /** Starts a session of `sessionLength` cards from Refresh Setup. */
-export async function startSession(page, sessionLength) {
+export async function startRefreshSession(page, sessionLength) {
   await page.getByRole('radio', { name: new RegExp(`^${sessionLength} cards`) }).tap();
   await tapButton(page, `Start ${sessionLength} cards`);
   await getCurrentCard(page).waitFor();

@@ -1,5 +1,5 @@
 import { openApp, tapButton } from './actions.js';
-import { startSession } from './feedActions.js';
+import { startRefreshSession } from './feedActions.js';
 import { CARDS } from '../flashcards.js';
 
 const SESSION_LENGTH = 20;
@@ -11,7 +11,7 @@ const SESSION_LENGTH = 20;
 export async function measureCards(page) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { route: '/refresh' });
-  await startSession(page, SESSION_LENGTH);
+  await startRefreshSession(page, SESSION_LENGTH);
 
   const measurements = [];
   while (measurements.length < CARDS.length) {

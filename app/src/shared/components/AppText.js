@@ -1,11 +1,11 @@
 import { Text } from 'react-native';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 import { createThemedStyles, TYPOGRAPHY } from '../styles';
 
 /** Text in a typography `variant`. `color` names a theme color that replaces the variant's own. */
 export function AppText({ variant = 'body', color, align, style, ...textProps }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const styles = useStyles();
 
   return (

@@ -1,10 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 
 /** The Ionicons glyph `name` in the theme color `color`. Screen readers skip it. */
 export function Icon({ name, size = 20, color = 'heading' }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
 
   return (
     <Ionicons

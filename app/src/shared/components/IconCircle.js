@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 import { RADIUS, TONES } from '../styles';
 import { Icon } from './Icon';
 
 /** The glyph `icon` on a circle of diameter `size`, colored by `tone`. */
 export function IconCircle({ icon, tone = 'neutral', size = 32 }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { foreground, background } = TONES[tone];
 
   return (

@@ -1,10 +1,10 @@
 import { Path, Rect, Svg } from 'react-native-svg';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 
 /** Refill's mark, `size` dp square. */
 export function Logo({ size }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { Text, View } from 'react-native';
 
-import { createThemedStyles, FONTS, SPACING } from '../styles';
+import { createThemedStyles, FONT_FAMILIES, SPACING } from '../styles';
 import { AppText } from './AppText';
 import { CodeBlock } from './CodeBlock';
 import { parseMarkdown } from '../utils/parseMarkdown';
@@ -58,11 +58,11 @@ function Block({ block, variant }) {
 const useStyles = createThemedStyles((colors) => ({
   blockList: { gap: 10 },
   listItem: { flexDirection: 'row', gap: SPACING.xs },
-  listMarker: { minWidth: 18, fontFamily: FONTS.bold, color: colors.link },
+  listMarker: { minWidth: 18, fontFamily: FONT_FAMILIES.bold, color: colors.link },
   listItemContent: { flexShrink: 1 },
-  bold: { fontFamily: FONTS.bold, color: colors.heading },
+  bold: { fontFamily: FONT_FAMILIES.bold, color: colors.heading },
   code: {
-    fontFamily: FONTS.code,
+    fontFamily: FONT_FAMILIES.code,
     fontSize: 14,
     color: colors.link,
     backgroundColor: colors.surfaceMuted,

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 
 const EDGE_HEIGHT = 3;
 
@@ -17,7 +17,7 @@ export function RaisedPressable({
   children,
   ...pressableProps
 }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const edgeAppearance = { borderRadius, backgroundColor: colors[edgeColor] };
   const faceAppearance = {
     borderRadius,

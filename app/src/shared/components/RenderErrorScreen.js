@@ -1,12 +1,12 @@
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
-import { ThemeProvider } from '../context/ThemeContext';
+import { PaletteProvider } from '../context/PaletteContext';
 
 /** The router's error boundary. It replaces the root layout, so it provides its own theme. */
 export function RenderErrorScreen({ retry }) {
   return (
-    <ThemeProvider>
+    <PaletteProvider>
       <Screen>
         <EmptyState
           icon="bug-outline"
@@ -17,6 +17,6 @@ export function RenderErrorScreen({ retry }) {
           <Button label="Try again" icon="refresh" onPress={retry} />
         </EmptyState>
       </Screen>
-    </ThemeProvider>
+    </PaletteProvider>
   );
 }

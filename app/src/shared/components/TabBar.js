@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 import { createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,7 +21,7 @@ function useTabBarOffset() {
 
 /** The floating tab bar. Each tab's options give its `title` and its Ionicons `icon`. */
 export function TabBar({ state, descriptors, navigation }) {
-  const { colorScheme } = useTheme();
+  const { colorScheme } = usePalette();
   const styles = useStyles();
   const bottom = useTabBarOffset();
 

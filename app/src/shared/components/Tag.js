@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 import { RADIUS, SPACING, TONES } from '../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A small static pill with `label` and an optional `icon`, colored by `tone`. */
 export function Tag({ label, icon, tone = 'neutral' }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { foreground, background } = TONES[tone];
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
-import { useTheme } from '../context/ThemeContext';
+import { usePalette } from '../context/PaletteContext';
 
 /** Builds one StyleSheet per theme from `getStyles(colors)` and returns a hook that selects it. */
 export function createThemedStyles(getStyles) {
@@ -11,6 +11,6 @@ export function createThemedStyles(getStyles) {
   };
 
   return function useStyles() {
-    return styleSheets[useTheme().colorScheme];
+    return styleSheets[usePalette().colorScheme];
   };
 }

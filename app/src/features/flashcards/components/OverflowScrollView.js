@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Tag } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { createThemedStyles, SPACING } from '../../../shared/styles';
 
 const ROUNDING_TOLERANCE = 1;
@@ -42,7 +42,7 @@ export function OverflowScrollView({ children, ...scrollViewProps }) {
 
 function ScrollIndicator() {
   const styles = useStyles();
-  const { surface } = useTheme().colors;
+  const { surface } = usePalette().colors;
 
   return (
     <LinearGradient colors={[`${surface}00`, surface, surface]} style={styles.scrollIndicator}>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon, IconButton } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
-import { createThemedStyles, FONTS, GUTTER, RADIUS, SPACING } from '../../../shared/styles';
+import { usePalette } from '../../../shared/context/PaletteContext';
+import { createThemedStyles, FONT_FAMILIES, GUTTER, RADIUS, SPACING } from '../../../shared/styles';
 import { CARDS } from '../services/cardCatalog';
 
 const MAX_QUERY_LENGTH = 100;
@@ -11,7 +11,7 @@ const MAX_QUERY_LENGTH = 100;
 /** The input for `query`, with a button that clears it. */
 export function SearchField({ query, onChange }) {
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: 50,
     paddingHorizontal: SPACING.sm,
-    fontFamily: FONTS.medium,
+    fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
     color: colors.heading,
     outlineStyle: 'solid',

@@ -15,7 +15,7 @@ import { FEED_ROUTE, getTopicRoute } from '../utils/routes';
 export const SessionOptions = memo(function SessionOptions() {
   const sessionLength = useSetting('sessionLength');
 
-  function startSession() {
+  function startRefreshSession() {
     Keyboard.dismiss();
     router.navigate(FEED_ROUTE);
   }
@@ -43,7 +43,7 @@ export const SessionOptions = memo(function SessionOptions() {
         </Section>
       </ScrollView>
       <Dock>
-        <Button label={`Start ${sessionLength} cards`} onPress={startSession} />
+        <Button label={`Start ${sessionLength} cards`} onPress={startRefreshSession} />
       </Dock>
     </>
   );

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from './ProgressRing';
 import { AppText, Button } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { RADIUS, SPACING } from '../../../shared/styles';
 import { getProgressCardContent } from '../utils/progressCardContent';
 
 /** Home's main card: overall progress and the problem to continue with. */
 export function ProgressCard({ planSummary }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { eyebrow, title, caption, buttonLabel, route } = getProgressCardContent(planSummary);
 
   return (

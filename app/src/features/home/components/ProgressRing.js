@@ -3,7 +3,7 @@ import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-n
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -21,7 +21,7 @@ const RING = {
 
 /** A ring that animates to `solvedCount` out of `problemCount`. */
 export function ProgressRing({ solvedCount, problemCount }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const fraction = useDerivedValue(() => withTiming(solvedCount / problemCount, { duration: 700 }));
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()),

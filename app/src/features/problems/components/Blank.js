@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AppText, Icon, Touchable, useKeepInView } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
 import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
 import { useBlankAnimation } from '../hooks/useBlankAnimation';
@@ -26,7 +26,7 @@ const MARK_ICONS = {
 
 /** The blank `blankId` in the code. It subscribes to its own state, so no other blank re-renders. */
 export function Blank({ blankId }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const styles = useStyles();
   const { selectBlank } = useAttemptActions();
   const checkCount = useAttemptStore((state) => state.checkCount);

@@ -20,7 +20,7 @@ export const useLastOpenProblemStore = createPersistedStore({
 
 const STORES = [useProgressStore, useLastOpenProblemStore];
 
-export function loadProgress() {
+export function loadProblemProgress() {
   return Promise.all(STORES.map((store) => store.getState().loadData()));
 }
 

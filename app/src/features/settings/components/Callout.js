@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { RADIUS, SPACING, TONES } from '../../../shared/styles';
 
 /** A panel colored by `tone`, with `icon`, `title` and `message`. `children` are its actions. */
 export function Callout({ tone, icon, title, message, children }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { foreground, background } = TONES[tone];
 
   return (

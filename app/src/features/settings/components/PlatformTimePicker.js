@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { Platform } from 'react-native';
 
 import { TimePickerSheet } from './TimePickerSheet';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { getTimeOfDay, parseTimeOfDay } from '../utils/timeOfDay';
 
 /**
@@ -32,7 +32,7 @@ function AndroidTimeDialog({ isVisible, time, is24Hour, onConfirm, onClose }) {
 }
 
 function IosTimeWheel({ time, onChange }) {
-  const { colorScheme } = useTheme();
+  const { colorScheme } = usePalette();
 
   return (
     <DateTimePicker

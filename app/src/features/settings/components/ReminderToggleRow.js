@@ -1,14 +1,14 @@
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { IconCircle, ListRow } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { useReminderToggle } from '../hooks/useReminderToggle';
 
 const LABEL = 'Daily reminder';
 
 /** The reminder's switch. The whole row toggles it, because the native control is under 44 dp. */
 export function ReminderToggleRow() {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { isEnabled, setIsEnabled } = useReminderToggle();
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlaybackButtons } from './PlaybackButtons';
 import { AppText, Dock } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/styles';
 
 // Below this window height the controls share one row, which leaves more room for the panels.
@@ -11,7 +11,7 @@ const MIN_REGULAR_HEIGHT = 720;
 
 /** The slider and the buttons, which call the `actions` of `usePlayback`. */
 export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const stepNumber = stepIndex + 1;

@@ -1,6 +1,6 @@
-import { FONTS, SPACING, TYPOGRAPHY } from '../../../shared/styles';
+import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '../../../shared/styles';
 
-export const MARKER_FONT = { fontFamily: FONTS.code, fontSize: 10, lineHeight: 12 };
+export const MARKER_FONT = { fontFamily: FONT_FAMILIES.code, fontSize: 10, lineHeight: 12 };
 export const CELL_GAP = SPACING.xs;
 
 const CHARACTER_WIDTH_RATIO = 0.6;

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText, Dock, IconButton } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, RADIUS, SPACING, TYPOGRAPHY } from '../../../shared/styles';
 import { AdOffer, useRewardedAd } from '../../wallet';
@@ -22,7 +22,7 @@ const TOO_LONG_CAPTION = { text: 'Shorten your question', color: 'error' };
 
 /** The input for the draft of `contextKey`. Text over the limit is kept, but cannot be sent. */
 export function ChatComposer({ contextKey, tutorStatus, onSend }) {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme } = usePalette();
   const styles = useStyles();
   const draft = useDraft(contextKey);
   const [isFocused, setIsFocused] = useState(false);

@@ -2,7 +2,13 @@ import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../shared/components';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
-import { createThemedStyles, FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/styles';
+import {
+  createThemedStyles,
+  FONT_FAMILIES,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../../shared/styles';
 import { getLevelStatus, HINT_LEVELS } from '../utils/hintLevels';
 
 const STATUS_DETAILS = {
@@ -65,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
   available: { borderColor: colors.border },
   locked: { borderColor: colors.background, backgroundColor: colors.background },
   selected: { borderColor: colors.primaryBorder },
-  name: { fontFamily: FONTS.semiBold },
+  name: { fontFamily: FONT_FAMILIES.semiBold },
 }));

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, ScreenHeader } from '../../../shared/components';
 import { BalanceBadge } from '../../wallet';
-import { Conversation } from '../components/Conversation';
+import { ChatThread } from '../components/Conversation';
 
-/** A `Conversation` under a header with `title`, kept above the keyboard. */
+/** A `ChatThread` under a header with `title`, kept above the keyboard. */
 export function ChatScreen({ title, ...conversationProps }) {
   const { bottom } = useSafeAreaInsets();
 
@@ -17,7 +17,7 @@ export function ChatScreen({ title, ...conversationProps }) {
         <ScreenHeader eyebrow="Ask AI" title={title}>
           <BalanceBadge />
         </ScreenHeader>
-        <Conversation {...conversationProps} />
+        <ChatThread {...conversationProps} />
       </Screen>
     </KeyboardAvoidingView>
   );

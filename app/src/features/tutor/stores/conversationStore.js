@@ -28,7 +28,7 @@ function setPages(contextKey, pages) {
 }
 
 /** Reads the latest pages of `contextKey`, unless they are loaded. Rejects when a read throws. */
-export async function loadConversation(contextKey) {
+export async function loadLatestPages(contextKey) {
   if (getPages(contextKey)) return;
 
   const pageIndexes = await listPageIndexes(contextKey);

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FlashcardIllustration } from './FlashcardIllustration';
 import { TraceIllustration } from './TraceIllustration';
 import { AppText, Logo } from '../../../shared/components';
-import { useTheme } from '../../../shared/context/ThemeContext';
+import { usePalette } from '../../../shared/context/PaletteContext';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { GUTTER, RADIUS, SPACING } from '../../../shared/styles';
 
@@ -25,7 +25,7 @@ const PROMOTIONS = [
 
 /** Promotes the feature at `adIndex`, which wraps around. `elapsedSeconds` drives its picture. */
 export function Promotion({ adIndex, elapsedSeconds }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const isNarrowScreen = useIsNarrowScreen();
   const { featureName, title, message, Illustration } = PROMOTIONS[adIndex % PROMOTIONS.length];
 

@@ -7,7 +7,7 @@ import {
   layOutDeck,
   pressPagingButton,
   pressTricky,
-  startSession,
+  startRefreshSession,
   swipeUp,
 } from '../../../../../../test/support/feedActions';
 import { FIRST_CARDS } from '../../../../../../test/support/flashcards';
@@ -29,7 +29,7 @@ async function startAnotherSession() {
 
 beforeEach(async () => {
   await renderApp({ route: '/refresh' });
-  await startSession(5);
+  await startRefreshSession(5);
 });
 
 describe('seen cards', () => {

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../../../../test/support/actions';
-import { pressTricky, startSession, typeQuery } from '../../../../../../test/support/feedActions';
+import {
+  pressTricky,
+  startRefreshSession,
+  typeQuery,
+} from '../../../../../../test/support/feedActions';
 import {
   CARDS,
   createCardReviews,
@@ -106,7 +110,7 @@ describe('a card opened from search', () => {
     await pressTricky();
     await pressButton('Back');
     await pressButton('Clear search');
-    await startSession(5);
+    await startRefreshSession(5);
 
     expect(screen.getByRole('heading')).toHaveTextContent('@Component vs @Bean');
   });

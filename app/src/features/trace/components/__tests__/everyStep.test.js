@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { PROBLEMS } from '../../../../../../test/support/content';
-import { ThemeProvider } from '../../../../shared/context/ThemeContext';
+import { PaletteProvider } from '../../../../shared/context/PaletteContext';
 import { getTrace } from '../../services/traceCatalog';
 import { StepStatus } from '../StepStatus';
 import { ValuesPanel } from '../ValuesPanel';
@@ -10,10 +10,10 @@ const UNFORMATTED_VALUE = /\[object |undefined|NaN|Infinity|\{"/;
 
 function createStepView(trace, step) {
   return (
-    <ThemeProvider>
+    <PaletteProvider>
       <StepStatus step={step} />
       <ValuesPanel trace={trace} step={step} />
-    </ThemeProvider>
+    </PaletteProvider>
   );
 }
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { STATUS_COLORS } from './statusColors';
-import { useTheme } from '../../../../shared/context/ThemeContext';
+import { usePalette } from '../../../../shared/context/PaletteContext';
 import { RADIUS, TYPOGRAPHY } from '../../../../shared/styles';
 
 /** A box of `width` that shows `text` in the colors of `status`, a key of STATUS_COLORS. */
@@ -15,7 +15,7 @@ export const Cell = memo(function Cell({
   borderRadius = RADIUS.cell,
   font = TYPOGRAPHY.code,
 }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { fill, border, text: textColor } = STATUS_COLORS[status];
   const isAbsent = status === 'removed' || status === 'empty';
 

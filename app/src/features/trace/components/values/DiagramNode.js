@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Rect, Text } from 'react-native-svg';
 
 import { STATUS_COLORS } from './statusColors';
-import { useTheme } from '../../../../shared/context/ThemeContext';
+import { usePalette } from '../../../../shared/context/PaletteContext';
 import { TYPOGRAPHY } from '../../../../shared/styles';
 import { NODE_HEIGHT } from '../../utils/diagramLayout';
 
@@ -20,7 +20,7 @@ export const DiagramNode = memo(function DiagramNode({
   status,
   isTerminal,
 }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { fill, border, text } = STATUS_COLORS[status];
 
   return (

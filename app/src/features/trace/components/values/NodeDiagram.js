@@ -5,7 +5,7 @@ import { DiagramNode } from './DiagramNode';
 import { PointerLabels } from './PointerLabels';
 import { ValueFrame } from './ValueFrame';
 import { AppText } from '../../../../shared/components';
-import { useTheme } from '../../../../shared/context/ThemeContext';
+import { usePalette } from '../../../../shared/context/PaletteContext';
 import { getDiagramLayout } from '../../utils/diagramLayout';
 import { describeDiagram, getDiagramState, getVacantNodes } from '../../utils/diagramState';
 import { getEdgePath } from '../../utils/edgePath';
@@ -13,7 +13,7 @@ import { getMarkerNames } from '../../utils/markers';
 
 /** Every list, tree, trie or graph node in reach, drawn once, with the variables that point to it. */
 export function NodeDiagram({ slot, state, previousState, width }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const layout = useMemo(() => getDiagramLayout(slot, width), [slot, width]);
   const diagram = getDiagramState(slot, state, previousState);
   const nullNames = getMarkerNames(state.markers, null);

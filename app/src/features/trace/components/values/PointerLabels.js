@@ -1,6 +1,6 @@
 import { Text } from 'react-native-svg';
 
-import { useTheme } from '../../../../shared/context/ThemeContext';
+import { usePalette } from '../../../../shared/context/PaletteContext';
 import { MARKER_GAP, NODE_HEIGHT } from '../../utils/diagramLayout';
 import { MARKER_FONT } from '../../utils/metrics';
 
@@ -9,7 +9,7 @@ const BASELINE_OFFSET = 9;
 
 /** The names of the variables that point to `node`, stacked on its `markerSide`. */
 export function PointerLabels({ node, layout }) {
-  const { colors } = useTheme();
+  const { colors } = usePalette();
   const { x, y } = layout.getCenter(node);
   const height = node.pointers.length * lineHeight;
   const { left, top, textAnchor } = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../shared/components';
-import { FONTS, SPACING } from '../../../../shared/styles';
+import { FONT_FAMILIES, SPACING } from '../../../../shared/styles';
 
 /** A drawing under its `name` and a `note`. A screen reader hears `description` in its stead. */
 export function ValueFrame({ name, note, description, headerEnd, children }) {
@@ -22,5 +22,5 @@ export function ValueFrame({ name, note, description, headerEnd, children }) {
 const styles = StyleSheet.create({
   frame: { gap: SPACING.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  note: { flexGrow: 1, fontFamily: FONTS.medium },
+  note: { flexGrow: 1, fontFamily: FONT_FAMILIES.medium },
 });

@@ -11,7 +11,7 @@ import {
 import { getAvailableHintCount } from '../../../wallet';
 import { playRewardedAd } from '../../../wallet/stores/rewardedAdStore';
 import { fetchReply } from '../../services/proxyClient';
-import { loadConversation } from '../conversationStore';
+import { loadLatestPages } from '../conversationStore';
 import { sendQuestion } from '../questionActions';
 import { resetTutor } from '../resetTutor';
 
@@ -63,7 +63,7 @@ const ACTIONS = {
     return 0;
   },
   async askQuestion({ problemId }) {
-    await loadConversation(`problem:${problemId}`);
+    await loadLatestPages(`problem:${problemId}`);
     const context = { contextType: 'problem', contextId: problemId };
     sendQuestion({ proxyUrl: PROXY_URL, context, question: 'Why?' });
     return 0;

@@ -9,7 +9,7 @@ import {
 import { appendMessage, getMessages } from '../../utils/conversation';
 import {
   getPages,
-  loadConversation,
+  loadLatestPages,
   loadPreviousPage,
   resetConversations,
   updatePage,
@@ -29,7 +29,7 @@ function getLoadedTexts() {
 it('opens 10,000 messages by reading only the last two pages', async () => {
   await storeMessages(10_000);
 
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   expect(AsyncStorage.getItem).toHaveBeenCalledTimes(2);
   expect(getLoadedTexts().at(-1)).toBe('Message 10000');
@@ -37,7 +37,7 @@ it('opens 10,000 messages by reading only the last two pages', async () => {
 
 it('loads each earlier page once, back to the first message', async () => {
   await storeMessages(160);
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   await Promise.all([loadPreviousPage(CONTEXT_KEY), loadPreviousPage(CONTEXT_KEY)]);
   await loadPreviousPage(CONTEXT_KEY);
@@ -48,7 +48,7 @@ it('loads each earlier page once, back to the first message', async () => {
 
 it('writes only a new page when the last page is full', async () => {
   await storeMessages(100);
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   await updatePage(CONTEXT_KEY, (pages) => appendMessage(pages, { text: 'Message 101' }));
 
@@ -59,7 +59,7 @@ it('writes only a new page when the last page is full', async () => {
 it('does not read a conversation whose id extends this one', async () => {
   await storeMessages(2, { contextType: 'problem', contextId: 'two-sum-iv-input-is-a-bst' });
 
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   expect(getLoadedTexts()).toEqual([]);
 });
@@ -68,7 +68,7 @@ it('does not count the backup of a damaged page as a page', async () => {
   await storeMessages(52);
   await AsyncStorage.setItem('chat:problem:two-sum:1:backup:1799658000000', '{');
 
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   expect(getLoadedTexts()).toEqual(createMessageTexts(52));
 });
@@ -76,10 +76,10 @@ it('does not count the backup of a damaged page as a page', async () => {
 it('removes loaded and unloaded conversations on reset', async () => {
   await storeMessages(160);
   await storeMessages(2, { contextType: 'card', contextId: 'component-vs-bean' });
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   await resetConversations();
-  await loadConversation(CONTEXT_KEY);
+  await loadLatestPages(CONTEXT_KEY);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(getLoadedTexts()).toEqual([]);

@@ -11,7 +11,7 @@ import { TWO_SUM_CONTEXT } from '../../../../../../test/support/tutorData';
 import { launchTutorStores, requestProblemHint } from '../../../../../../test/support/tutorStores';
 import { showToast } from '../../../../shared/services/toast';
 import { getAvailableHintCount } from '../../../wallet';
-import { loadConversation } from '../conversationStore';
+import { loadLatestPages } from '../conversationStore';
 import { retryQuestion, sendQuestion } from '../questionActions';
 import { resetTutor } from '../resetTutor';
 
@@ -47,7 +47,7 @@ beforeEach(async () => {
     openResponses.push(response);
   });
   await launchTutorStores();
-  await loadConversation('problem:two-sum');
+  await loadLatestPages('problem:two-sum');
 });
 
 afterEach(() => server.close());

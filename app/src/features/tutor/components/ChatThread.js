@@ -11,7 +11,7 @@ import { retryQuestion, sendQuestion } from '../stores/questionActions';
 import { getContextKey } from '../utils/conversation';
 
 /** The messages and the input of `context`. Each question is sent with `contextFields`. */
-export function Conversation({ context, contextFields, starterQuestions }) {
+export function ChatThread({ context, contextFields, starterQuestions }) {
   const { proxyUrl } = useServices();
   const contextKey = getContextKey(context);
   const { messages, loadStatus, retryLoad } = useConversation(contextKey);

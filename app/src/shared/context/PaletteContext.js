@@ -4,25 +4,25 @@ import { useColorScheme } from 'react-native';
 import { useSetting } from '../stores/settingsStore';
 import { DARK_COLORS, LIGHT_COLORS } from '../styles/colors';
 
-const LIGHT_THEME = { colorScheme: 'light', colors: LIGHT_COLORS };
-const DARK_THEME = { colorScheme: 'dark', colors: DARK_COLORS };
+const LIGHT_PALETTE = { colorScheme: 'light', colors: LIGHT_COLORS };
+const DARK_PALETTE = { colorScheme: 'dark', colors: DARK_COLORS };
 
-const ThemeContext = createContext(LIGHT_THEME);
+const PaletteContext = createContext(LIGHT_PALETTE);
 
 /** Provides the theme that the `themeMode` setting selects: light, dark or the system's. */
-export function ThemeProvider({ children }) {
+export function PaletteProvider({ children }) {
   const themeMode = useSetting('themeMode');
   const systemColorScheme = useColorScheme();
   const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
 
   return (
-    <ThemeContext value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+    <PaletteContext value={colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE}>
       {children}
-    </ThemeContext>
+    </PaletteContext>
   );
 }
 
 /** Returns `{ colorScheme, colors }` of the active theme. */
-export function useTheme() {
-  return use(ThemeContext);
+export function usePalette() {
+  return use(PaletteContext);
 }
