@@ -1,6 +1,6 @@
 import { printReport, runCommand } from './src/commandOutput.js';
 import { ContentError } from './src/ContentError.js';
-import { getCachedFlashcards } from './src/flashcardCache.js';
+import { getCachedFlashcards } from './src/flashcards/flashcardCache.js';
 import { hashSources, writeGeneratedFiles } from './src/generatedFiles.js';
 import { loadProblems } from './src/problems/loadProblems.js';
 import { createProblemRecord } from './src/problems/problemRecord.js';

@@ -9,8 +9,19 @@ import { hashFiles, listFiles } from './fileHashes.js';
 import { CACHE_DIRECTORY, JAVA_DIRECTORY } from './paths.js';
 
 const JAVA_FILE_PATTERN = /\.java$/;
-const JAVAC_OPTIONS = ['--release', '17', '-encoding', 'UTF-8', '-g', '-proc:none'];
+// In these short-lived JVMs, the optimizing JIT compiler costs more CPU time than it saves.
+const JIT_OPTION = '-XX:TieredStopAtLevel=1';
+const JAVAC_OPTIONS = [
+  `-J${JIT_OPTION}`,
+  '--release',
+  '17',
+  '-encoding',
+  'UTF-8',
+  '-g',
+  '-proc:none',
+];
 const JVM_OPTIONS = [
+  JIT_OPTION,
   '-Xmx512m',
   '-XX:+UseSerialGC',
   '-Dfile.encoding=UTF-8',
@@ -22,7 +33,7 @@ const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const execFileAsync = promisify(execFile);
 
 /** Returns the message for the `error` that ended the JDK `tool`, whose limit was `timeoutMs`. */
-export function describeFailure(tool, error, timeoutMs) {
+export function describeToolError(tool, error, timeoutMs) {
   if (error.code === 'ENOENT') {
     return `"${tool}" is not on PATH. The content build needs a JDK, version 17 or later.`;
   }
@@ -37,7 +48,7 @@ async function runJdkTool(tool, args, { input = '', timeoutMs = DEFAULT_TIMEOUT_
   try {
     return (await execution).stdout;
   } catch (error) {
-    throw new ContentError(describeFailure(tool, error, timeoutMs), { cause: error });
+    throw new ContentError(describeToolError(tool, error, timeoutMs), { cause: error });
   }
 }
 

@@ -6,8 +6,9 @@ import { ContentError } from './ContentError.js';
 import { compileJavaSources } from './javaRunner.js';
 import { buildOutcomes, checkOutcomeLeaks } from './outcomes/buildOutcomes.js';
 import { CACHE_DIRECTORY } from './paths.js';
+import { readThroughCache } from './readThroughCache.js';
 import { checkRules } from './rules/checkRules.js';
-import { getCacheKey, hashVerifier, readThroughCache } from './verifier/verificationCache.js';
+import { getCacheKey, hashVerifier } from './verifier/verificationCache.js';
 import { verifyPrograms } from './verifier/verifyPrograms.js';
 import { createWorkerPool } from './verifier/workerPool.js';
 

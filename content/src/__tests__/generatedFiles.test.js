@@ -10,6 +10,9 @@ const SOURCE_PATHS = [
   'flashcards/jvm.yaml',
   'java/refill/Main.java',
   'src/outcomes/compileReason.js',
+  'server/services/leakFilter.js',
+  'server/utils/normalizeMarkdown.js',
+  'server/utils/tokenizeJava.js',
 ];
 const TEST_PATH = 'src/__tests__/example.test.js';
 
@@ -19,8 +22,12 @@ const resolvePath = (relativePath) => path.join(directories.contentDirectory, re
 beforeEach(async () => {
   const files = [...SOURCE_PATHS, TEST_PATH].map((relativePath) => [relativePath, 'original\n']);
   const contentDirectory = await createDirectory(Object.fromEntries(files));
-  directories = { contentDirectory, outputDirectory: path.join(contentDirectory, 'output') };
-  const sourceHash = await hashSources(contentDirectory);
+  directories = {
+    contentDirectory,
+    serverDirectory: path.join(contentDirectory, 'server'),
+    outputDirectory: path.join(contentDirectory, 'output'),
+  };
+  const sourceHash = await hashSources(directories);
   await writeGeneratedFiles({ dataByFileName: { 'problems.json': [1] }, sourceHash }, directories);
 });
 

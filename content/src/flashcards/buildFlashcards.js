@@ -54,19 +54,11 @@ function assertSnippetPercentage(snippetCount, cardCount) {
   }
 }
 
-async function assertValidSnippets(cards) {
-  const results = await checkSnippets(cards.map(({ snippet }) => snippet));
-  const faults = results.flatMap(({ fault }, index) =>
+function assertValidSnippets(cards, snippetResults) {
+  const faults = snippetResults.flatMap(({ fault }, index) =>
     fault ? [`${cards[index].location}.snippet.${fault}`] : [],
   );
   if (faults.length > 0) throw new ContentError(faults.join('\n'));
-
-  const skippedCount = results.filter(({ isSkipped }) => isSkipped).length;
-  if (skippedCount > 0) {
-    console.warn(
-      `Flashcards: skipped ${skippedCount} of ${cards.length} snippets, which need a newer JDK.`,
-    );
-  }
 }
 
 function createRecord({ id, title, body, snippet, topic, kind }) {
@@ -74,8 +66,9 @@ function createRecord({ id, title, body, snippet, topic, kind }) {
 }
 
 /**
- * Returns the Flashcard records of the topic files at `filePaths` (by default, all of them), after
- * checking their limits and snippets. Throws a ContentError naming the file, field and value.
+ * Checks the topic files at `filePaths` (by default, all of them), and returns their Flashcard
+ * `records` and the `skippedCount` of snippets that need a newer JDK. Throws a ContentError naming
+ * the file, field and value.
  */
 export async function buildFlashcards(filePaths = TOPIC_FILE_PATHS) {
   const cards = (await Promise.all(filePaths.map(loadCards))).flat();
@@ -83,7 +76,11 @@ export async function buildFlashcards(filePaths = TOPIC_FILE_PATHS) {
 
   assertUniqueIds(cards);
   assertSnippetPercentage(cardsWithSnippet.length, cards.length);
-  await assertValidSnippets(cardsWithSnippet);
+  const snippetResults = await checkSnippets(cardsWithSnippet.map(({ snippet }) => snippet));
+  assertValidSnippets(cardsWithSnippet, snippetResults);
 
-  return cards.map(createRecord);
+  return {
+    records: cards.map(createRecord),
+    skippedCount: snippetResults.filter(({ isSkipped }) => isSkipped).length,
+  };
 }

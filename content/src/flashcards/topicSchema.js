@@ -13,7 +13,7 @@ function hasPairedMarks(body) {
   return !/`|\*\*/.test(prose);
 }
 
-// Learners see only the comments, so the verified output has to stand in them.
+// Learners see only the comments, so the verified output must appear in them.
 function isOutputInComments({ code, output = '' }) {
   let commentText = (code.match(/\/\/.*/g) ?? []).join('\n');
   for (const outputLine of output.split('\n')) {

@@ -8,7 +8,7 @@ function describeType(type) {
   return /^[aeiou]/i.test(type) ? `an ${type}` : `a ${type}`;
 }
 
-// The first pattern that matches javac's diagnostic code and arguments words the reason.
+// The first pattern that matches javac's diagnostic code and arguments generates the reason.
 const REASONS = [
   [
     // javac parses the statements `i < n;` and `i < 0;` as unfinished generic types.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-const text = z.string().trim().min(1);
-const singleLine = text.regex(/^.+$/, 'Expected a single line');
+const textSchema = z.string().trim().min(1);
+const singleLineSchema = textSchema.regex(/^.+$/, 'Expected a single line');
 
 const testSchema = z
   .strictObject({
@@ -20,27 +20,34 @@ const testSchema = z
   );
 
 const judgeSchema = z.strictObject({
-  resultParameter: singleLine.optional(),
+  resultParameter: singleLineSchema.optional(),
   comparator: z.enum(['exact', 'unordered', 'unorderedDeep']).default('exact'),
-  driver: text.optional(),
+  driver: textSchema.optional(),
 });
 
-const indexVariable = z.union([singleLine, z.tuple([singleLine, singleLine])]);
+const indexVariableSchema = z.union([
+  singleLineSchema,
+  z.tuple([singleLineSchema, singleLineSchema]),
+]);
 
 /** The shape of content/problems/<id>.yaml. Counts and lengths are checked in ../rules/. */
 export const problemSchema = z.strictObject({
-  statement: text,
-  code: text,
-  blanks: z.array(z.strictObject({ id: singleLine, answer: singleLine, explanation: text })).min(1),
-  distractors: z.array(singleLine),
+  statement: textSchema,
+  code: textSchema,
+  blanks: z
+    .array(
+      z.strictObject({ id: singleLineSchema, answer: singleLineSchema, explanation: textSchema }),
+    )
+    .min(1),
+  distractors: z.array(singleLineSchema),
   approach: z.strictObject({
-    question: text,
-    concept: text,
-    steps: z.array(text),
-    timeComplexity: singleLine,
-    spaceComplexity: singleLine,
+    question: textSchema,
+    concept: textSchema,
+    steps: z.array(textSchema),
+    timeComplexity: singleLineSchema,
+    spaceComplexity: singleLineSchema,
   }),
   judge: judgeSchema.prefault({}),
   tests: z.array(testSchema).min(1),
-  trace: z.strictObject({ indexes: z.record(z.string(), z.array(indexVariable)) }).optional(),
+  trace: z.strictObject({ indexes: z.record(z.string(), z.array(indexVariableSchema)) }).optional(),
 });

@@ -8,7 +8,8 @@ import { formatFaults } from '../commandOutput.js';
 import { ContentError } from '../ContentError.js';
 import { hashFiles, hashText } from '../fileHashes.js';
 import { CACHE_DIRECTORY, CONTENT_DIRECTORY, JAVA_DIRECTORY } from '../paths.js';
-import { hashVerifier, readThroughCache } from '../verifier/verificationCache.js';
+import { readThroughCache } from '../readThroughCache.js';
+import { hashVerifier } from '../verifier/verificationCache.js';
 
 /** The recorder reuses the verifier's harness, whose hash also covers the JDK version. */
 function hashRecorder() {

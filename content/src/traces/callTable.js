@@ -1,9 +1,9 @@
-import { formatValue, isReference } from './heapValues.js';
+import { formatHeapValue, isReference } from './heapValues.js';
 
 function getArguments(step) {
   return step.call.parameters
     .filter(({ value }) => !isReference(value) || step.nodes.has(value))
-    .map(({ name, value }) => [name, formatValue(value, step)]);
+    .map(({ name, value }) => [name, formatHeapValue(value, step)]);
 }
 
 /** An argument that every call of a helper method receives does not tell the calls apart. */

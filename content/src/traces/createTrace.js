@@ -3,7 +3,7 @@ import { createDiagramViews } from './diagrams/diagramViews.js';
 import { findNodes } from './diagrams/findNodes.js';
 import { encodeSlots, internValue } from './encodeSlots.js';
 import { orderHashCollections } from './hashOrder.js';
-import { formatValue, isReference } from './heapValues.js';
+import { formatHeapValue, isReference } from './heapValues.js';
 import { getTracedTest } from './recordRuns.js';
 import { createSteps } from './steps.js';
 import { createVariableViews } from './variableViews.js';
@@ -32,7 +32,7 @@ function findResultName({ scope, returnValue }) {
 }
 
 function formatReturnValue(step) {
-  const text = formatValue(step.returnValue, step);
+  const text = formatHeapValue(step.returnValue, step);
   return step.nodes.has(step.returnValue) ? `node ${text}` : text;
 }
 

@@ -30,7 +30,7 @@ export function findReachableIds(rootValues, heap) {
 }
 
 /** Returns `value` as compact text. A node of the step's diagram is written as its label. */
-export function formatValue(value, step, ancestorIds = []) {
+export function formatHeapValue(value, step, ancestorIds = []) {
   if (!isReference(value)) return LIMIT_NAMES.get(value) ?? String(value);
   if (step.nodes.has(value)) return step.nodes.get(value).label;
   if (ancestorIds.includes(value)) return '...';
@@ -42,7 +42,7 @@ export function formatValue(value, step, ancestorIds = []) {
   return `{${pairs.join(', ')}}`;
 }
 
-/** Like `formatValue`, but without the quotes of a string or character, as Java prints an element. */
+/** Like `formatHeapValue`, but leaves a string or character unquoted, as Java prints an element. */
 export function formatElement(value, step, ancestorIds) {
-  return isQuoted(value) ? value.slice(1, -1) : formatValue(value, step, ancestorIds);
+  return isQuoted(value) ? value.slice(1, -1) : formatHeapValue(value, step, ancestorIds);
 }

@@ -1,4 +1,4 @@
-import { formatElement, formatValue, getChildValues, isReference } from './heapValues.js';
+import { formatElement, formatHeapValue, getChildValues, isReference } from './heapValues.js';
 import { getIndexMarkers } from './markers.js';
 
 const QUEUE_SIGNATURE = /(Queue|Deque);$/;
@@ -26,7 +26,7 @@ function getKind({ name, signature, value }, step, { code, indexes, nestedIds })
 }
 
 function getContent(kind, { signature, value }, step) {
-  if (kind === 'scalar') return formatValue(value, step);
+  if (kind === 'scalar') return formatHeapValue(value, step);
   if (kind === 'grid') return step.heap[value].elements.map((row) => getCells(row, step));
   if (kind === 'map' || kind === 'object') {
     const pairs = step.heap[value].entries ?? Object.entries(step.heap[value].fields);

@@ -5,7 +5,7 @@ import { getAnswers } from '../problems/template.js';
 const SOLUTION_STEP_LIMIT = 1_000_000;
 const MAX_ACTUAL_LENGTH = 1_000;
 
-function describeFailure(problem, failure) {
+function describeTestFailure(problem, failure) {
   const test = problem.tests[failure.testIndex];
   const prefix = `tests[${failure.testIndex}] (${formatInput(test)})`;
   const expected = `expected ${formatResult(problem, test.expected)}`;
@@ -32,5 +32,5 @@ export async function verifySolution(workerPool, problem) {
   });
   if (diagnostic)
     return { faults: [`code: does not compile at line ${diagnostic}`], stepCounts: [] };
-  return { faults: failures.map((failure) => describeFailure(problem, failure)), stepCounts };
+  return { faults: failures.map((failure) => describeTestFailure(problem, failure)), stepCounts };
 }

@@ -2,15 +2,13 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
 import { ContentError } from '../ContentError.js';
-import { describeFailure, getJavaArguments } from '../javaRunner.js';
+import { describeToolError, getJavaArguments } from '../javaRunner.js';
 
 const MAIN_CLASS = 'refill.verifier.VerifierMain';
 const JVM_OPTIONS = [
   '-Xms256m',
   // Large enough that StepCounter's call depth limit is reached before the real one.
   '-Xss16m',
-  // Programs run too briefly to repay the optimizing JIT compiler.
-  '-XX:TieredStopAtLevel=1',
   // The JVM logs its warnings to stdout, where they would corrupt a response.
   '-Xlog:disable',
 ];
@@ -33,7 +31,8 @@ async function startWorker() {
     child.stdin.write(`${JSON.stringify(request)}\n`);
     const { value, done } = await responseLines.next();
     clearTimeout(timer);
-    if (done) throw new ContentError(describeFailure('java', await exitStatus, REQUEST_TIMEOUT_MS));
+    if (done)
+      throw new ContentError(describeToolError('java', await exitStatus, REQUEST_TIMEOUT_MS));
     return JSON.parse(value);
   }
 

@@ -20,6 +20,12 @@ import refill.model.SerialNode;
  * @param resultParameter the parameter that holds the result, or null for the return value
  */
 public record TestInvoker(Class<?> entryClass, String methodName, String resultParameter) {
+  /** Returns an invoker for the "methodName" and "resultParameter" of {@code request}. */
+  public static TestInvoker fromRequest(Class<?> entryClass, Map<?, ?> request) {
+    return new TestInvoker(
+        entryClass, (String) request.get("methodName"), (String) request.get("resultParameter"));
+  }
+
   /**
    * Runs the "input" or the "calls" of {@code test} on a new instance and returns the encoded
    * result. What the program throws is the cause of an InvocationTargetException.

@@ -36,6 +36,7 @@ public final class ValueDecoder {
       case "long", "Long" -> ((Long) value).longValue();
       case "double", "Double" -> ((Number) value).doubleValue();
       case "boolean", "Boolean" -> ((Boolean) value).booleanValue();
+      // The copy rejects null, and is never == to a literal or to another argument.
       case "String" -> new String((String) value);
       case "ListNode" -> NodeDecoder.decodeLinkedList((List<?>) value);
       case "TreeNode" -> NodeDecoder.decodeTree((List<?>) value);

@@ -63,11 +63,8 @@ public final class Debuggee {
   private static Object runTest(Map<?, ?> request, Path classDirectory)
       throws IOException, ReflectiveOperationException {
     try (URLClassLoader loader = new URLClassLoader(new URL[] {classDirectory.toUri().toURL()})) {
-      TestInvoker invoker =
-          new TestInvoker(
-              loader.loadClass((String) request.get("className")),
-              (String) request.get("methodName"),
-              (String) request.get("resultParameter"));
+      Class<?> entryClass = loader.loadClass((String) request.get("className"));
+      TestInvoker invoker = TestInvoker.fromRequest(entryClass, request);
       Map<?, ?> test = (Map<?, ?>) request.get("test");
       Object actual = invoker.invokeTest(test);
       ResultComparator comparator = new ResultComparator((String) request.get("comparator"));

@@ -52,11 +52,8 @@ public final class VerifierMain {
   private static Object runProgram(ProgramFile program, ClassLoader classLoader, Map<?, ?> request)
       throws ReflectiveOperationException {
     if (program.diagnostic != null) return Map.of("diagnostic", program.diagnostic);
-    TestInvoker invoker =
-        new TestInvoker(
-            classLoader.loadClass(program.packageName + "." + request.get("className")),
-            (String) request.get("methodName"),
-            (String) request.get("resultParameter"));
+    String className = program.packageName + "." + request.get("className");
+    TestInvoker invoker = TestInvoker.fromRequest(classLoader.loadClass(className), request);
     ResultComparator comparator = new ResultComparator((String) request.get("comparator"));
     return new TestRunner(invoker, comparator)
         .runTests((List<?>) request.get("tests"), (Long) request.get("maxFailureCount"));

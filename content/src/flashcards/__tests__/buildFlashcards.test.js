@@ -1,67 +1,57 @@
-import { jest } from '@jest/globals';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { stringify } from 'yaml';
 
+import { createDirectory } from '../../__tests__/fixtures.js';
 import { buildFlashcards } from '../buildFlashcards.js';
 import { createCard } from './createCard.js';
 
-let sourceDirectory;
-
-beforeEach(async () => {
-  sourceDirectory = await mkdtemp(path.join(tmpdir(), 'refill-flashcards-'));
-});
-
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await rm(sourceDirectory, { recursive: true });
-});
-
 async function writeTopic(topic, cardFieldsList) {
-  const filePath = path.join(sourceDirectory, `${topic.toLowerCase()}.yaml`);
-  await writeFile(filePath, stringify({ topic, cards: cardFieldsList.map(createCard) }));
-  return filePath;
+  const fileName = `${topic.toLowerCase()}.yaml`;
+  const yaml = stringify({ topic, cards: cardFieldsList.map(createCard) });
+  return path.join(await createDirectory({ [fileName]: yaml }), fileName);
 }
 
-const THREE_OF_FIVE_WITH_SNIPPET = [
-  { id: 'a', snippet: undefined },
-  { id: 'b', snippet: undefined },
-  { id: 'c' },
-  { id: 'd' },
-  { id: 'e' },
-];
+describe('with a snippet on exactly 60% of the cards', () => {
+  let result;
 
-it('returns a record with only the fields that the app uses', async () => {
-  const filePath = await writeTopic('JVM', [{}]);
+  beforeAll(async () => {
+    const newerJdkSnippet = { form: 'statements', minJavaVersion: 999, code: 'future syntax' };
+    const streamsPath = await writeTopic('Streams', [
+      { id: 'map', snippet: undefined },
+      { id: 'filter', snippet: undefined },
+    ]);
+    const jvmPath = await writeTopic('JVM', [
+      { id: 'local-variables' },
+      { id: 'heap' },
+      { id: 'stack', body: 'Needs Java 999.', snippet: newerJdkSnippet },
+    ]);
+    result = await buildFlashcards([streamsPath, jvmPath]);
+  });
 
-  expect(await buildFlashcards([filePath])).toEqual([
-    {
+  it('returns a record with only the fields that the app uses', () => {
+    expect(result.records).toContainEqual({
       id: 'local-variables',
       title: 'Local variables',
       body: 'A local variable belongs to one call.',
       code: 'int count = 1;',
       topic: 'JVM',
       kind: 'concept',
-    },
-  ]);
-});
+    });
+  });
 
-it('keeps the order of the files and of their cards', async () => {
-  const streamsPath = await writeTopic('Streams', [{ id: 'map' }, { id: 'filter' }]);
-  const jvmPath = await writeTopic('JVM', [{ id: 'heap' }]);
+  it('keeps the order of the files and of their cards', () => {
+    const ids = result.records.map(({ id }) => id);
 
-  const records = await buildFlashcards([streamsPath, jvmPath]);
+    expect(ids).toEqual(['map', 'filter', 'local-variables', 'heap', 'stack']);
+  });
 
-  expect(records.map(({ id }) => id)).toEqual(['map', 'filter', 'heap']);
-});
+  it('sets code to null for a card without a snippet', () => {
+    expect(result.records[0]).toMatchObject({ id: 'map', code: null });
+  });
 
-it('sets code to null for a card without a snippet', async () => {
-  const filePath = await writeTopic('JVM', THREE_OF_FIVE_WITH_SNIPPET);
-
-  const [record] = await buildFlashcards([filePath]);
-
-  expect(record.code).toBeNull();
+  it('counts the snippets that need a newer JDK', () => {
+    expect(result.skippedCount).toBe(1);
+  });
 });
 
 it('rejects fewer than 60% of cards with a snippet', async () => {
@@ -90,21 +80,13 @@ it('names the file, field and line that exceed the column limit', async () => {
 
 it('names the file, field and value of a wrong output', async () => {
   const snippet = { form: 'statements', code: 'System.out.println(1 + 1); // 3', output: '3\n' };
-  const filePath = await writeTopic('JVM', [...THREE_OF_FIVE_WITH_SNIPPET, { snippet }]);
+  const filePath = await writeTopic('JVM', [
+    { id: 'heap', snippet: undefined },
+    { id: 'stack' },
+    { snippet },
+  ]);
 
   await expect(buildFlashcards([filePath])).rejects.toThrow(
-    'jvm.yaml: cards[5].snippet.output: The code printed "2" (value: "3")',
-  );
-});
-
-it('reports how many snippets it skipped', async () => {
-  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const snippet = { form: 'statements', minJavaVersion: 999, code: 'future syntax' };
-  const filePath = await writeTopic('JVM', [{ id: 'heap' }, { body: 'Needs Java 999.', snippet }]);
-
-  await buildFlashcards([filePath]);
-
-  expect(warnSpy).toHaveBeenCalledWith(
-    'Flashcards: skipped 1 of 2 snippets, which need a newer JDK.',
+    'jvm.yaml: cards[2].snippet.output: The code printed "2" (value: "3")',
   );
 });

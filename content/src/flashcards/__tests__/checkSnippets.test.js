@@ -2,7 +2,7 @@ import { checkSnippets } from '../checkSnippets.js';
 
 const PASSED = { isSkipped: false, fault: null };
 
-it.each([
+const VALID_CASES = [
   ['statements with an implicit import', { form: 'statements', code: 'List.of(1);' }],
   ['class members', { form: 'members', code: 'int getCount() { return 1; } // comment' }],
   ['a whole file', { form: 'file', code: 'record Point(int x) {}' }],
@@ -11,11 +11,9 @@ it.each([
   ['Spring statements with unknown names', { form: 'spring-statements', code: 'client.get();' }],
   ['a throw that is never run', { form: 'statements', code: 'throw new Exception();' }],
   ['non-ASCII output', { form: 'statements', code: 'System.out.println("é€");', output: 'é€' }],
-])('passes %s', async (_description, snippet) => {
-  expect(await checkSnippets([snippet])).toEqual([PASSED]);
-});
+];
 
-it.each([
+const INVALID_CASES = [
   [
     'a type error with its line',
     { form: 'statements', code: 'int count;\ncount = "one";' },
@@ -41,10 +39,40 @@ it.each([
     { form: 'statements', code: 'throw new IOException("closed");', output: '' },
     'code: Threw java.io.IOException: closed',
   ],
-])('reports %s', async (_description, snippet, expectedFault) => {
-  const [{ fault }] = await checkSnippets([snippet]);
+];
 
-  expect(fault).toContain(expectedFault);
+const NEWER_JDK_SNIPPET = { form: 'statements', minJavaVersion: 999, code: 'future syntax' };
+
+const PRINTING_SNIPPETS = [
+  { form: 'statements', code: 'System.out.println(1);', output: '1' },
+  { form: 'statements', code: 'System.out.println(2);', output: '2' },
+];
+
+let resultBySnippet;
+
+beforeAll(async () => {
+  const caseSnippets = [...VALID_CASES, ...INVALID_CASES].map(([, snippet]) => snippet);
+  const snippets = [...caseSnippets, NEWER_JDK_SNIPPET, ...PRINTING_SNIPPETS];
+  const results = await checkSnippets(snippets);
+  resultBySnippet = new Map(snippets.map((snippet, index) => [snippet, results[index]]));
+});
+
+it.each(VALID_CASES)('passes %s', (_description, snippet) => {
+  expect(resultBySnippet.get(snippet)).toEqual(PASSED);
+});
+
+it.each(INVALID_CASES)('reports %s', (_description, snippet, expectedFault) => {
+  expect(resultBySnippet.get(snippet).fault).toContain(expectedFault);
+});
+
+it('skips a snippet that needs a newer JDK', () => {
+  expect(resultBySnippet.get(NEWER_JDK_SNIPPET)).toEqual({ isSkipped: true, fault: null });
+});
+
+it('keeps the classes and output of each snippet separate', () => {
+  const results = PRINTING_SNIPPETS.map((snippet) => resultBySnippet.get(snippet));
+
+  expect(results).toEqual([PASSED, PASSED]);
 });
 
 it('reports a snippet that never returns', async () => {
@@ -53,19 +81,4 @@ it('reports a snippet that never returns', async () => {
   const [{ fault }] = await checkSnippets([snippet], 50);
 
   expect(fault).toContain('code: Exceeded the timeout of 50 ms');
-});
-
-it('skips a snippet that needs a newer JDK', async () => {
-  const snippet = { form: 'statements', minJavaVersion: 999, code: 'future syntax' };
-
-  expect(await checkSnippets([snippet])).toEqual([{ isSkipped: true, fault: null }]);
-});
-
-it('keeps the classes and output of each snippet separate', async () => {
-  const results = await checkSnippets([
-    { form: 'statements', code: 'System.out.println(1);', output: '1' },
-    { form: 'statements', code: 'System.out.println(2);', output: '2' },
-  ]);
-
-  expect(results).toEqual([PASSED, PASSED]);
 });

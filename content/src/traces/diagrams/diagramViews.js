@@ -27,17 +27,17 @@ function getVisibleNodes({ call, frames, scope, returnValue, heap, nodes }, shap
   return new Map([...nodes].filter(([id, node]) => ids.has(id) && node.shape === shape));
 }
 
-/** Returns `[name, nodeId]` per pointer. The name is null for a pointer of a waiting recursive call. */
+/** Returns `[name, nodeId]` per pointer. The name is null in a suspended recursive call. */
 function getPointers({ scope, frames }, signature) {
   const isPointer = (variable) => variable.signature === signature;
-  const waitingPointers = frames
+  const suspendedPointers = frames
     .slice(0, -1)
     .filter((frame) => frame.methodName === frames.at(-1).methodName)
     .flatMap((frame) => frame.variables.filter(isPointer))
     .filter(({ name, value }) => value !== null && value !== scope.get(name)?.value);
   return [
     ...[...scope.values()].filter(isPointer).map(({ name, value }) => [name, value]),
-    ...waitingPointers.map(({ value }) => [null, value]),
+    ...suspendedPointers.map(({ value }) => [null, value]),
   ];
 }
 

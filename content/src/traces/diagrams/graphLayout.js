@@ -2,7 +2,7 @@ const CIRCLE_COLUMN_COUNT = 3;
 
 const roundCoordinate = (coordinate) => Math.round(coordinate * 100) / 100;
 
-function placeOnCircle(ids, circleIndex) {
+function positionOnCircle(ids, circleIndex) {
   return ids.map((id, index) => {
     const angle = (2 * Math.PI * index) / ids.length;
     const x = roundCoordinate(circleIndex * CIRCLE_COLUMN_COUNT + 1 + Math.sin(angle));
@@ -16,6 +16,6 @@ export function layOutGraph(snapshots) {
   const [inputNodes] = snapshots;
   const allIds = new Set(snapshots.flatMap((nodes) => [...nodes.keys()]));
   const createdIds = [...allIds].filter((id) => !inputNodes.has(id));
-  const positions = new Map([[...inputNodes.keys()], createdIds].flatMap(placeOnCircle));
+  const positions = new Map([[...inputNodes.keys()], createdIds].flatMap(positionOnCircle));
   return snapshots.map(() => positions);
 }

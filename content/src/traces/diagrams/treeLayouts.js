@@ -1,46 +1,46 @@
 import { findRootIds, getLinkTarget } from './findNodes.js';
 
 /** Gives each node of a binary tree its own column, in inorder. */
-function placeBinaryTree(rootId, nodes) {
-  const placements = [];
+function positionBinaryTree(rootId, nodes) {
+  const positions = [];
   function visitNode(id, y) {
     if (id === undefined) return;
     visitNode(getLinkTarget(nodes.get(id), 'left'), y + 1);
-    placements.push({ id, x: placements.length, y });
+    positions.push({ id, x: positions.length, y });
     visitNode(getLinkTarget(nodes.get(id), 'right'), y + 1);
   }
   visitNode(rootId, 0);
-  return placements;
+  return positions;
 }
 
 /** Gives each leaf of a trie two columns, and centers a parent over its children. */
-function placeTrie(rootId, nodes) {
-  const placements = [];
+function positionTrie(rootId, nodes) {
+  const positions = [];
   let leafCount = 0;
   function visitNode(id, y) {
     const columns = nodes.get(id).links.map(([, childId]) => visitNode(childId, y + 1));
     const x = columns.length > 0 ? (columns[0] + columns.at(-1)) / 2 : 2 * leafCount++;
-    placements.push({ id, x, y });
+    positions.push({ id, x, y });
     return x;
   }
   visitNode(rootId, 0);
-  return placements;
+  return positions;
 }
 
 /**
  * Positions each node by its last links, so that a growing tree fills in without moving. Trees
- * that are visible in the same step stand side by side.
+ * that are visible in the same step occupy adjacent columns.
  */
-function layOutForest(snapshots, placeTree) {
+function layOutForest(snapshots, positionTree) {
   const finalNodes = new Map(snapshots.flatMap((nodes) => [...nodes]));
   const positions = new Map();
   for (const rootId of findRootIds(finalNodes)) {
-    const placements = placeTree(rootId, finalNodes);
+    const treePositions = positionTree(rootId, finalNodes);
     const occupiedColumns = snapshots
-      .filter((nodes) => placements.some(({ id }) => nodes.has(id)))
+      .filter((nodes) => treePositions.some(({ id }) => nodes.has(id)))
       .flatMap((nodes) => [...nodes.keys()].map((id) => positions.get(id)?.x ?? -1));
     const firstColumn = Math.max(...occupiedColumns) + 1;
-    for (const { id, x, y } of placements) {
+    for (const { id, x, y } of treePositions) {
       positions.set(id, { x: firstColumn + x, y, markerSide: 'right' });
     }
   }
@@ -48,9 +48,9 @@ function layOutForest(snapshots, placeTree) {
 }
 
 export function layOutTree(snapshots) {
-  return layOutForest(snapshots, placeBinaryTree);
+  return layOutForest(snapshots, positionBinaryTree);
 }
 
 export function layOutTrie(snapshots) {
-  return layOutForest(snapshots, placeTrie);
+  return layOutForest(snapshots, positionTrie);
 }
