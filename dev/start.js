@@ -1,10 +1,11 @@
+import { loadEnvironment } from '@refill/server/src/config/settings.js';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { DEV_PROXY_PORT } from './proxy/port.js';
 import { startDevProxy } from './proxy/startDevProxy.js';
 
-await startDevProxy({ port: DEV_PROXY_PORT }).catch((error) => {
+await startDevProxy({ port: DEV_PROXY_PORT, environment: loadEnvironment() }).catch((error) => {
   console.error(`Dev proxy failed to start: ${error.message}`);
   process.exit(1);
 });

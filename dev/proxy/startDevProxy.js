@@ -1,6 +1,5 @@
 import {
   hasAnyModelSetting,
-  loadEnvironment,
   parseModelSettings,
   parseServerSettings,
 } from '@refill/server/src/config/settings.js';
@@ -40,11 +39,10 @@ function selectTutor(environment) {
 }
 
 /**
- * Starts the proxy with CORS on `port` and resolves to its `http.Server`. The tutor is the
- * configured model, or the scripted one when no model setting is present.
+ * Starts the proxy with CORS on `port` and resolves to its `http.Server`. The tutor is the model
+ * that `environment` configures, or the scripted one when it has no model setting.
  */
-export async function startDevProxy({ port }) {
-  const environment = loadEnvironment();
+export async function startDevProxy({ port, environment }) {
   const settings = parseServerSettings(environment);
   const { tutorModel, description } = selectTutor(environment);
   const app = createApp({ tutorModel, settings, logger });

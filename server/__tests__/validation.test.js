@@ -51,12 +51,17 @@ it.each([
 });
 
 it.each([
-  ['malformed JSON', 'application/json', 'not valid JSON'],
-  ['another content type', 'text/plain', 'Content-Type'],
-])('rejects %s', async (_description, contentType, expectedText) => {
+  ['malformed JSON', {}, 'could not be parsed (entity.parse.failed)'],
+  ['another content type', { 'Content-Type': 'text/plain' }, 'Content-Type'],
+  ['another charset', { 'Content-Type': 'application/json; charset=gbk' }, 'charset.unsupported'],
+  ['an unknown encoding', { 'Content-Encoding': 'compress' }, 'encoding.unsupported'],
+  ['invalid gzip data', { 'Content-Encoding': 'gzip' }, 'Z_DATA_ERROR'],
+])('rejects %s', async (_description, headers, expectedText) => {
   const { client } = await startTestProxy();
 
-  expectInvalidRequest(await client.post('/hint').type(contentType).send('{"a"'), expectedText);
+  const response = await client.post('/hint').type('json').set(headers).send('{"a"');
+
+  expectInvalidRequest(response, expectedText);
 });
 
 it('returns payload_too_large for a body above 32 KB', async () => {

@@ -1,7 +1,7 @@
 import express from 'express';
 import helmet from 'helmet';
 
-import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { rejectUnknownRoute, respondToError } from './middleware/errorHandler.js';
 import { logRequests } from './middleware/requestLogger.js';
 import { createTutorRouter } from './routes/tutorRoutes.js';
 
@@ -20,7 +20,7 @@ export function createApp({ tutorModel, settings, logger }) {
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.use(createTutorRouter({ tutorModel, settings }));
   app.use(rejectUnknownRoute);
-  app.use(handleError);
+  app.use(respondToError);
 
   return app;
 }

@@ -25,14 +25,7 @@ test.describe('with the scripted tutor', () => {
   let devProxy;
 
   test.beforeEach(async ({ page }) => {
-    // Empty variables take precedence over a developer's server/.env, so no real model is called.
-    Object.assign(process.env, {
-      HOST: LOOPBACK_HOST,
-      MODEL_BASE_URL: '',
-      MODEL_NAME: '',
-      MODEL_API_KEY: '',
-    });
-    devProxy = await startDevProxy({ port: 0 });
+    devProxy = await startDevProxy({ port: 0, environment: { HOST: LOOPBACK_HOST } });
     await routeProxyRequests(page, `http://${LOOPBACK_HOST}:${devProxy.address().port}`);
   });
 

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+
+import { startHttpServer } from '../../server/src/utils/httpServer.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -20,8 +20,7 @@ export function sendJson(response, statusCode, body) {
  * `{ url, close }`. `close` also drops unanswered requests.
  */
 export async function startLoopbackServer(handleRequest, port = 0) {
-  const server = createServer(handleRequest).listen(port, LOOPBACK_HOST);
-  await once(server, 'listening');
+  const server = await startHttpServer(handleRequest, { host: LOOPBACK_HOST, port });
 
   return {
     url: `http://${LOOPBACK_HOST}:${server.address().port}`,

@@ -22,10 +22,10 @@ const MODE_HANDLERS = {
 };
 
 /**
- * Starts a stand-in for the AI proxy on `port`, in mode `ok`. Resolves to
+ * Starts a stand-in for the AI proxy on a free loopback port, in mode `ok`. Resolves to
  * `{ url, setMode, requests, close }`, where `requests` records each `{ path, body }`.
  */
-export async function startStubProxy({ port = 0 } = {}) {
+export async function startStubProxy() {
   const requests = [];
   let currentMode = 'ok';
 
@@ -51,5 +51,5 @@ export async function startStubProxy({ port = 0 } = {}) {
     }
   }
 
-  return { ...(await startLoopbackServer(handleRequest, port)), setMode, requests };
+  return { ...(await startLoopbackServer(handleRequest)), setMode, requests };
 }

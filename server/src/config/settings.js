@@ -6,24 +6,26 @@ import { formatIssues } from '../utils/formatIssues.js';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
 
-const requiredSetting = z.string({ error: 'must be set in the environment or in server/.env' });
-const requestLimit = z.coerce.number().int().positive();
+const requiredSettingSchema = z.string({
+  error: 'must be set in the environment or in server/.env',
+});
+const requestLimitSchema = z.coerce.number().int().positive();
 
 const modelSettingsSchema = z.object({
-  MODEL_BASE_URL: requiredSetting.pipe(
+  MODEL_BASE_URL: requiredSettingSchema.pipe(
     z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }),
   ),
-  MODEL_NAME: requiredSetting,
-  MODEL_API_KEY: requiredSetting,
+  MODEL_NAME: requiredSettingSchema,
+  MODEL_API_KEY: requiredSettingSchema,
 });
 
 const serverSettingsSchema = z.object({
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
-  DAILY_LIMIT_PER_INSTALL: requestLimit.default(200),
-  DAILY_LIMIT_PER_ADDRESS: requestLimit.default(2000),
-  DAILY_LIMIT_TOTAL: requestLimit.default(20_000),
+  DAILY_LIMIT_PER_INSTALL: requestLimitSchema.default(200),
+  DAILY_LIMIT_PER_ADDRESS: requestLimitSchema.default(2000),
+  DAILY_LIMIT_TOTAL: requestLimitSchema.default(20_000),
 });
 
 function pickNonEmptyVariables(schema, environment) {

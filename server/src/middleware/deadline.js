@@ -1,4 +1,4 @@
-import { sendError } from './errorHandler.js';
+import { sendProxyError } from './errorHandler.js';
 import { ProxyError } from '../utils/ProxyError.js';
 
 /**
@@ -11,7 +11,7 @@ export function enforceDeadline(timeoutMs) {
     const timer = setTimeout(() => {
       controller.abort();
       if (response.headersSent) return;
-      sendError(response, new ProxyError('model_timeout', `No reply within ${timeoutMs} ms`));
+      sendProxyError(response, new ProxyError('model_timeout', `No reply within ${timeoutMs} ms`));
     }, timeoutMs);
 
     // The request's own `close` event fires as soon as its body has been read.

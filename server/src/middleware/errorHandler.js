@@ -7,7 +7,11 @@ function convertToProxyError(error) {
     return new ProxyError('payload_too_large', `Request body exceeds ${MAX_BODY_BYTES} bytes`);
   }
   // express.json() sets `expose` on the errors that the client caused.
-  if (error.expose) return new ProxyError('invalid_request', 'Request body is not valid JSON');
+  if (error.expose) {
+    // A decompression error has a zlib `code` instead of a `type`.
+    const reason = error.type ?? error.code;
+    return new ProxyError('invalid_request', `Request body could not be parsed (${reason})`);
+  }
   return new ProxyError('internal_error', `Unexpected ${error.name}`);
 }
 
@@ -17,7 +21,7 @@ function getStackFrames({ stack, message }) {
 }
 
 /** Sends `proxyError` as the API's error body, and records it for the request log. */
-export function sendError(response, proxyError) {
+export function sendProxyError(response, proxyError) {
   const { statusCode, code, message } = proxyError;
   response.locals.error = proxyError;
   response.status(statusCode).json({ error: { code, message } });
@@ -29,11 +33,11 @@ export function rejectUnknownRoute(request) {
 }
 
 /** Answers with the API error for `error`, unless the deadline or a disconnect caused it. */
-export function handleError(error, _request, response, next) {
+export function respondToError(error, _request, response, next) {
   if (response.locals.signal?.aborted) return;
   if (response.headersSent) return next(error);
 
   const proxyError = convertToProxyError(error);
   if (proxyError.code === 'internal_error') response.locals.stackFrames = getStackFrames(error);
-  sendError(response, proxyError);
+  sendProxyError(response, proxyError);
 }

@@ -5,40 +5,43 @@ import { MAX_HISTORY_LENGTH, MAX_QUESTION_LENGTH } from '../config/limits.js';
 
 const MAX_BLANK_COUNT = 10;
 
-const requiredText = z.string().trim().min(1);
+const requiredTextSchema = z.string().trim().min(1);
 
 const blankSchema = z.strictObject({
   id: z.string().regex(/^b\d{1,2}$/),
-  answer: requiredText,
+  answer: requiredTextSchema,
   filledToken: z.string().trim().nullish(),
-  explanation: requiredText.optional(),
+  explanation: requiredTextSchema.optional(),
 });
 
 const approachSchema = z.strictObject({
-  question: requiredText,
-  concept: requiredText,
-  steps: z.array(requiredText).min(1),
-  timeComplexity: requiredText,
-  spaceComplexity: requiredText,
+  question: requiredTextSchema,
+  concept: requiredTextSchema,
+  steps: z.array(requiredTextSchema).min(1),
+  timeComplexity: requiredTextSchema,
+  spaceComplexity: requiredTextSchema,
 });
 
 const problemSchema = z.strictObject({
-  title: requiredText,
-  statement: requiredText,
-  codeTemplate: requiredText,
+  title: requiredTextSchema,
+  statement: requiredTextSchema,
+  codeTemplate: requiredTextSchema,
   blanks: z.array(blankSchema).min(1).max(MAX_BLANK_COUNT),
   approach: approachSchema.optional(),
 });
 
 const cardSchema = z.strictObject({
-  title: requiredText,
-  body: requiredText,
+  title: requiredTextSchema,
+  body: requiredTextSchema,
   code: z.string().nullish(),
 });
 
-const messageSchema = z.strictObject({ role: z.enum(['user', 'assistant']), text: requiredText });
+const historyEntrySchema = z.strictObject({
+  role: z.enum(['user', 'assistant']),
+  text: requiredTextSchema,
+});
 
-const questionSchema = requiredText.refine(
+const questionSchema = requiredTextSchema.refine(
   (question) => question.length <= MAX_QUESTION_LENGTH,
   `must have at most ${MAX_QUESTION_LENGTH} UTF-16 code units`,
 );
@@ -53,7 +56,7 @@ export const chatRequestSchema = z
   .strictObject({
     installId: z.uuid(),
     question: questionSchema,
-    history: z.array(messageSchema).max(MAX_HISTORY_LENGTH),
+    history: z.array(historyEntrySchema).max(MAX_HISTORY_LENGTH),
     card: cardSchema.optional(),
     problem: problemSchema.optional(),
     hintLevel: z.int().min(HINT_LEVELS.NONE).max(HINT_LEVELS.GUIDED_CODE).optional(),

@@ -1,4 +1,4 @@
-const STATUS_CODES = {
+const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   not_found: 404,
   payload_too_large: 413,
@@ -16,6 +16,6 @@ export class ProxyError extends Error {
     super(message);
     this.name = 'ProxyError';
     this.code = code;
-    this.statusCode = STATUS_CODES[code];
+    this.statusCode = HTTP_STATUS_BY_ERROR_CODE[code];
   }
 }
