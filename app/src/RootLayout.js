@@ -39,6 +39,12 @@ function RootStack() {
       <Stack screenOptions={{ headerShown: false, contentStyle }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="problem/[problemId]/result" options={{ animation: 'fade' }} />
+        {/* The full-screen back swipe of iOS 26 would compete with the deck and the slider. */}
+        <Stack.Screen name="refresh/feed" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen
+          name="problem/[problemId]/trace"
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack>
       <AdHost adService={adService} />
     </>

@@ -21,6 +21,7 @@ export function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
 
       target.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const y = getRevealOffset({ top, height }, viewportRef.current);
+        if (y === viewportRef.current.offset) return;
         scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
       });
     },
@@ -41,7 +42,7 @@ export function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
       ref={scrollViewRef}
       onLayout={handleLayout}
       onScroll={handleScroll}
-      scrollEventThrottle={32}
+      scrollEventThrottle={16}
       {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>

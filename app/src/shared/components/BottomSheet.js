@@ -35,6 +35,7 @@ export function BottomSheet({ label, isVisible, onClose, onHidden, children }) {
       backdropOpacity={0.55}
       deviceWidth={width}
       deviceHeight={height}
+      useNativeDriver
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}

@@ -1,13 +1,13 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 
 import { CodeLine } from './CodeLine';
 import { CodeSurface } from './CodeSurface';
+import { useCodeLines } from '../hooks/useCodeLines';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-import { parseCode } from '../utils/parseCode';
 
 /** Highlighted Java `code`. With `BlankComponent`, `code` is a template and its blanks are drawn. */
 export const CodeBlock = memo(function CodeBlock({ code, BlankComponent }) {
-  const lines = useMemo(() => parseCode(code), [code]);
+  const lines = useCodeLines(code);
   const isNarrow = useIsNarrowScreen();
 
   return (

@@ -1,9 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
+import { memo } from 'react';
 
 import { usePalette } from '../context/PaletteContext';
 
 /** The Ionicons glyph `name` in the theme color `color`. Screen readers skip it. */
-export function Icon({ name, size = 20, color = 'heading' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'heading' }) {
   const { colors } = usePalette();
 
   return (
@@ -15,4 +16,4 @@ export function Icon({ name, size = 20, color = 'heading' }) {
       style={{ minWidth: size, minHeight: size }}
     />
   );
-}
+});

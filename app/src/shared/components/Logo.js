@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { usePalette } from '../context/PaletteContext';
 
 /** Refill's mark, `size` dp square. */
-export function Logo({ size }) {
+export const Logo = memo(function Logo({ size }) {
   const { colors } = usePalette();
 
   return (
@@ -27,4 +28,4 @@ export function Logo({ size }) {
       />
     </Svg>
   );
-}
+});

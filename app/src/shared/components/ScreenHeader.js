@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../styles';
@@ -6,7 +7,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The header of a pushed screen: a back button, `eyebrow` over `title`, and `children` as actions. */
-export function ScreenHeader({ eyebrow, title, children }) {
+export const ScreenHeader = memo(function ScreenHeader({ eyebrow, title, children }) {
   return (
     <View style={styles.header}>
       <IconButton label="Back" icon="chevron-back" onPress={() => router.back()} />
@@ -23,7 +24,7 @@ export function ScreenHeader({ eyebrow, title, children }) {
       <View style={styles.actions}>{children}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

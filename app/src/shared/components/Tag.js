@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../context/PaletteContext';
@@ -6,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A small static pill with `label` and an optional `icon`, colored by `tone`. */
-export function Tag({ label, icon, tone = 'neutral' }) {
+export const Tag = memo(function Tag({ label, icon, tone = 'neutral' }) {
   const { colors } = usePalette();
   const { foreground, background } = TONES[tone];
 
@@ -18,7 +19,7 @@ export function Tag({ label, icon, tone = 'neutral' }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

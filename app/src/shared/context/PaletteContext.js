@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { useSetting } from '../stores/settingsStore';
 import { DARK_COLORS, LIGHT_COLORS } from '../styles/colors';
@@ -14,6 +14,11 @@ export function PaletteProvider({ children }) {
   const themeMode = useSetting('themeMode');
   const systemColorScheme = useColorScheme();
   const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
+
+  useEffect(() => {
+    // Applies the choice to native dialogs and controls, on the platforms that have this method.
+    Appearance.setColorScheme?.(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
 
   return (
     <PaletteContext value={colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE}>

@@ -2,15 +2,11 @@ import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getLocalDate } from '../utils/localDate';
+import { getToday } from '../utils/localDate';
 
 /** Returns the current local date. It updates at midnight and when the app state changes. */
 export function useToday() {
   return useSyncExternalStore(subscribeToDateChanges, getToday);
-}
-
-function getToday() {
-  return getLocalDate(new Date());
 }
 
 function subscribeToDateChanges(listener) {

@@ -2,6 +2,7 @@ import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Mediu
 import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import ioniconsFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 
 // Each weight is its own family, because Android ignores fontWeight on a font loaded at run time.
 export const FONT_FAMILIES = {
@@ -16,6 +17,8 @@ export const FONT_ASSETS = {
   [FONT_FAMILIES.semiBold]: Montserrat_600SemiBold,
   [FONT_FAMILIES.bold]: Montserrat_700Bold,
   [FONT_FAMILIES.code]: IBMPlexMono_500Medium,
+  // The library would load this font after the first render, which shows blank icons.
+  Ionicons: ioniconsFont,
 };
 
 export const TYPOGRAPHY = {
@@ -39,5 +42,7 @@ export const TYPOGRAPHY = {
   codeSmall: { fontFamily: FONT_FAMILIES.code, fontSize: 12, lineHeight: 18 },
 };
 
-/** The advance of one character of code: IBM Plex Mono is 0.6 em wide. */
-export const CODE_CHARACTER_WIDTH = TYPOGRAPHY.code.fontSize * 0.6;
+/** The advance of one character of IBM Plex Mono. */
+export const CODE_CHARACTER_WIDTH_EM = 0.6;
+
+export const CODE_CHARACTER_WIDTH = TYPOGRAPHY.code.fontSize * CODE_CHARACTER_WIDTH_EM;

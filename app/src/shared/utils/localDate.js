@@ -9,6 +9,10 @@ export function getLocalDate(date) {
   return formatISO(date, { representation: 'date' });
 }
 
+export function getToday() {
+  return getLocalDate(new Date());
+}
+
 /** Returns the local date `dayCount` calendar days after `localDate`. */
 export function addLocalDays(localDate, dayCount) {
   return getLocalDate(addDays(parseISO(localDate), dayCount));

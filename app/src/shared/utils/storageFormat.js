@@ -1,3 +1,4 @@
+// The app imports zod/v3 throughout, because the root entry adds far more to the bundle.
 import { z } from 'zod/v3';
 
 const FORMAT_VERSION = 1;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { HighlightedText } from './HighlightedText';
-import { CONTENT_COLUMN, TYPOGRAPHY } from '../../../shared/styles';
+import { getContentWidth, TYPOGRAPHY } from '../../../shared/styles';
 import { getMaxFontSize } from '../utils/titleFit';
 
 /**
@@ -11,7 +11,7 @@ import { getMaxFontSize } from '../utils/titleFit';
 export function CardTitle({ title, variant, reservedWidth, ...textProps }) {
   const { width, fontScale } = useWindowDimensions();
   const { fontSize, lineHeight } = TYPOGRAPHY[variant];
-  const lineWidth = Math.min(width, CONTENT_COLUMN.maxWidth) - reservedWidth;
+  const lineWidth = getContentWidth(width) - reservedWidth;
   const scale = Math.min(getMaxFontSize(title, lineWidth) / (fontSize * fontScale), 1);
 
   return (

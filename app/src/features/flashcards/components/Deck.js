@@ -66,6 +66,7 @@ function DeckPage({ sessionStore, card, index }) {
   // An off-screen card mounts in an interruptible render, so that it does not delay a swipe.
   const mountedCard = useDeferredValue(card, isCurrent ? card : null);
 
+  // The carousel hides the other pages from screen readers, but not from keyboard focus.
   return (
     <View inert={!isCurrent} style={styles.page}>
       {mountedCard && <Flashcard card={mountedCard} />}

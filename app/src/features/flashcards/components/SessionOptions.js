@@ -15,14 +15,13 @@ import { FEED_ROUTE, getTopicRoute } from '../utils/routes';
 export const SessionOptions = memo(function SessionOptions() {
   const sessionLength = useSetting('sessionLength');
 
-  function startRefreshSession() {
-    Keyboard.dismiss();
-    router.navigate(FEED_ROUTE);
-  }
-
   return (
     <>
-      <ScrollView onScrollBeginDrag={Keyboard.dismiss} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.content}
+      >
         <Section title="Session length">
           <SessionLengthPicker
             selectedLength={sessionLength}
@@ -33,21 +32,22 @@ export const SessionOptions = memo(function SessionOptions() {
         <Section title="Browse by topic">
           <View style={styles.topics}>
             {TOPICS.map((topic) => (
-              <Chip
-                key={topic}
-                label={topic}
-                onPress={() => router.navigate(getTopicRoute(topic))}
-              />
+              <Chip key={topic} label={topic} onPress={() => openRoute(getTopicRoute(topic))} />
             ))}
           </View>
         </Section>
       </ScrollView>
       <Dock>
-        <Button label={`Start ${sessionLength} cards`} onPress={startRefreshSession} />
+        <Button label={`Start ${sessionLength} cards`} onPress={() => openRoute(FEED_ROUTE)} />
       </Dock>
     </>
   );
 });
+
+function openRoute(route) {
+  Keyboard.dismiss();
+  router.navigate(route);
+}
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, padding: GUTTER, paddingTop: SPACING.md },

@@ -9,13 +9,13 @@ import { GUTTER, SPACING } from '../../../shared/styles';
 import { pluralizeNoun } from '../../../shared/utils/formatCount';
 import { CARDS } from '../services/cardCatalog';
 import { useCardReviewStore } from '../stores/cardReviewStore';
+import { summarizeSession } from '../utils/summarizeSession';
 
 /** The cards seen and flagged in the ended session of `sessionStore`. */
 export function SessionSummary({ sessionStore, onRestart }) {
   const { deck, seenCount, status } = useStore(sessionStore);
   const reviewById = useCardReviewStore((state) => state.data);
-  const flaggedCards = deck.slice(0, seenCount).filter((card) => reviewById[card.id]?.tricky);
-  const totalSeenCount = CARDS.filter((card) => reviewById[card.id]?.lastSeenAt).length;
+  const { flaggedCards, totalSeenCount } = summarizeSession({ deck, seenCount }, CARDS, reviewById);
   const title = status === 'completed' ? 'Session complete' : 'Session ended';
 
   useEffect(() => {

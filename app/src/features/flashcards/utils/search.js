@@ -1,4 +1,4 @@
-const EXCERPT_LENGTH = 240;
+const EXCERPT_LENGTH = 160;
 const EXCERPT_CONTEXT_LENGTH = 24;
 
 /** Splits `query` into lowercase terms. The curly quotes of phone keyboards become straight. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, Card, Icon, Touchable } from '../../../shared/components';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
+import { getDayState, isDayDone } from '../utils/planDays';
 
 const CELL_MARGIN = 2;
 const NUMBER_COLORS = { done: 'onPrimary', current: 'heading', open: 'textMuted' };
@@ -48,15 +49,6 @@ function DayCell({ day, state }) {
       </View>
     </View>
   );
-}
-
-function isDayDone({ problems, solvedCount }) {
-  return solvedCount === problems.length;
-}
-
-function getDayState(planDay, currentDay) {
-  if (isDayDone(planDay)) return 'done';
-  return planDay.day === currentDay ? 'current' : 'open';
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -77,6 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 2,
     borderRadius: 10,
     borderWidth: 1.5,
+    // Android keeps the dash pattern when borderStyle is removed.
+    borderStyle: 'solid',
   },
   empty: { borderStyle: 'dashed', borderColor: colors.blankEmpty },
   missing: { borderStyle: 'dashed', borderColor: colors.blankWrong },

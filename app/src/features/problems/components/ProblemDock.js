@@ -10,6 +10,7 @@ import { Button, Dock } from '../../../shared/components';
 import { SPACING } from '../../../shared/styles';
 import { useAttemptStore } from '../context/AttemptContext';
 import { areAllBlanksCorrect } from '../utils/grading';
+import { getResultRoute } from '../utils/routes';
 
 /** The pool and the buttons while `problem` is being filled, and the next steps once it is solved. */
 export function ProblemDock({ problem }) {
@@ -23,7 +24,7 @@ export function ProblemDock({ problem }) {
         <Button
           label="Why it works"
           variant="secondary"
-          onPress={() => router.navigate(`/problem/${problem.id}/result`)}
+          onPress={() => router.navigate(getResultRoute(problem.id))}
           style={styles.button}
         />
       </SolvedActions>

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { HintButton } from '../../tutor';
 import { getProgress, updateProgress } from '../stores/progressStore';
 import { applyHintView } from '../utils/progress';
+import { getProblemChatRoute } from '../utils/routes';
 
 /** Connects the tutor's hint button to the learner's progress on `problem`. */
 export function ProblemHintButton({ problem, style }) {
@@ -14,7 +15,7 @@ export function ProblemHintButton({ problem, style }) {
       problem={problem}
       getFilled={() => getProgress(problem.id).filled}
       onHintView={recordHintView}
-      onAskQuestion={() => router.navigate(`/problem/${problem.id}/chat`)}
+      onAskQuestion={() => router.navigate(getProblemChatRoute(problem.id))}
       style={style}
     />
   );

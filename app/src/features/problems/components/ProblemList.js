@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { memo, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { DayHeader } from './DayHeader';
 import { ProblemRow } from './ProblemRow';
@@ -10,12 +10,7 @@ import { PROBLEMS } from '../services/problemCatalog';
 import { buildListItems } from '../utils/problemList';
 
 /** The problems that match `difficulty` and `status`, grouped by day. A null filter matches all. */
-export const ProblemList = memo(function ProblemList({
-  progressById,
-  difficulty,
-  status,
-  onClearFilters,
-}) {
+export function ProblemList({ progressById, difficulty, status, onClearFilters }) {
   const listRef = useRef(null);
   const paddingBottom = useTabBarClearance();
   const items = useMemo(
@@ -24,6 +19,9 @@ export const ProblemList = memo(function ProblemList({
   );
 
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [difficulty, status]);
 
   if (items.length === 0) {
     return (
@@ -40,8 +38,6 @@ export const ProblemList = memo(function ProblemList({
 
   return (
     <FlashList
-      // Remounts at the top. FlashList throws when a row's onLayout arrives after `data` shrank.
-      key={`${difficulty}:${status}`}
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -51,7 +47,7 @@ export const ProblemList = memo(function ProblemList({
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
-});
+}
 
 function renderItem({ item }) {
   return item.type === 'day' ? <DayHeader {...item.props} /> : <ProblemRow {...item.props} />;

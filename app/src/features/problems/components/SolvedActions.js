@@ -7,8 +7,10 @@ import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { useToday } from '../../../shared/hooks/useToday';
 import { SPACING } from '../../../shared/styles';
 import { PROBLEMS } from '../services/problemCatalog';
+import { startDoubleTapGuard, useDoubleTapGuardStyle } from '../stores/doubleTapGuard';
 import { useProgressStore } from '../stores/progressStore';
 import { getNextStep } from '../utils/nextStep';
+import { getTraceRoute } from '../utils/routes';
 
 /** The dock of the solved problem `problemId`. `children` are buttons beside "Watch it run". */
 export function SolvedActions({ problemId, children }) {
@@ -17,6 +19,13 @@ export function SolvedActions({ problemId, children }) {
   const nextStep = useProgressStore(
     useShallow((state) => getNextStep(PROBLEMS, state.data, problemId, today)),
   );
+  const guardStyle = useDoubleTapGuardStyle();
+
+  function openNextStep() {
+    startDoubleTapGuard();
+    // dismissTo reuses the Problem route, so Back does not step through solved problems.
+    router.dismissTo(nextStep.route);
+  }
 
   return (
     <Dock>
@@ -26,15 +35,15 @@ export function SolvedActions({ problemId, children }) {
           label="Watch it run"
           icon={isNarrowScreen ? undefined : 'play'}
           variant="secondary"
-          onPress={() => router.navigate(`/problem/${problemId}/trace`)}
+          onPress={() => router.navigate(getTraceRoute(problemId))}
           style={styles.button}
         />
       </View>
-      {/* dismissTo reuses the Problem route, so Back does not step through solved problems. */}
       <Button
         label={nextStep.label}
         trailingIcon="arrow-forward"
-        onPress={() => router.dismissTo(nextStep.route)}
+        onPress={openNextStep}
+        style={guardStyle}
       />
     </Dock>
   );

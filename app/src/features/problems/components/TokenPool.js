@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PoolToken } from './PoolToken';
-import { CODE_CHARACTER_WIDTH, CONTENT_COLUMN, GUTTER } from '../../../shared/styles';
+import { CODE_CHARACTER_WIDTH, getContentWidth, GUTTER } from '../../../shared/styles';
 import { useAttemptStore } from '../context/AttemptContext';
 import { getFeedback } from '../utils/feedback';
 import { getPoolMaxHeight, packTokens, TOKEN_GAP } from '../utils/poolLayout';
@@ -17,7 +17,7 @@ export function TokenPool() {
   const hasFeedback = useAttemptStore((state) => getFeedback(state.attempt) !== null);
   const heightFraction = hasFeedback ? MAX_HEIGHT_FRACTION_WITH_FEEDBACK : MAX_HEIGHT_FRACTION;
   const poolIndexes = packTokens(pool, {
-    rowWidth: Math.min(width, CONTENT_COLUMN.maxWidth) - 2 * GUTTER,
+    rowWidth: getContentWidth(width) - 2 * GUTTER,
     characterWidth: CODE_CHARACTER_WIDTH * fontScale,
   });
 

@@ -5,7 +5,7 @@ import { useLastOpenProblemStore } from '../stores/progressStore';
 import { countSolved, findUnsolvedProblem, getPlanDays } from '../utils/plan';
 import { getDueProblems } from '../utils/reviewSchedule';
 
-/** Returns the learner's standing in the plan. `currentProblem` is undefined once all are solved. */
+/** Returns the plan's counts, days and due reviews. `currentProblem` is undefined at the end. */
 export function usePlanSummary() {
   const progressById = useProgressOnFocus();
   const lastOpenProblemId = useLastOpenProblemStore((state) => state.data.problemId);

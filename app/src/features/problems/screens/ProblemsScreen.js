@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { AppText, Screen, TabHeader } from '../../../shared/components';
 import { FilterChips } from '../components/FilterChips';
@@ -13,14 +13,10 @@ export function ProblemsScreen() {
   const [difficulty, setDifficulty] = useState(null);
   const [status, setStatus] = useState(null);
 
-  // The tapped chip updates in the first frame, and the list follows in an interruptible render.
-  const listDifficulty = useDeferredValue(difficulty);
-  const listStatus = useDeferredValue(status);
-
-  const clearFilters = useCallback(() => {
+  function clearFilters() {
     setDifficulty(null);
     setStatus(null);
-  }, []);
+  }
 
   return (
     <Screen>
@@ -45,8 +41,8 @@ export function ProblemsScreen() {
       />
       <ProblemList
         progressById={progressById}
-        difficulty={listDifficulty}
-        status={listStatus}
+        difficulty={difficulty}
+        status={status}
         onClearFilters={clearFilters}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { createPersistedStore } from '../../../shared/stores/createPersistedStore';
-import { getLocalDate } from '../../../shared/utils/localDate';
+import { getToday } from '../../../shared/utils/localDate';
 import { createProgress, reconcilePool, startDueReview } from '../utils/progress';
 import { progressSchema } from '../utils/progressSchema';
 import { shuffleTokens } from '../utils/tokenPool';
@@ -51,7 +51,7 @@ export function prepareProgress(problem, mode) {
   const poolOrder = shuffleTokens(problem.poolTokens, Math.random);
   const progress = reconcilePool(getProgress(problem.id), poolOrder);
   if (mode !== 'review') return progress;
-  return startDueReview(progress, poolOrder, getLocalDate(new Date()));
+  return startDueReview(progress, poolOrder, getToday());
 }
 
 /** Stores the result of `prepareProgress`, and its problem as the last open one. */

@@ -67,7 +67,7 @@ export function applyCheck(progress) {
   };
 }
 
-/** Finishes the round at the instant `now`. A practice round leaves the review schedule alone. */
+/** Finishes the round at the instant `now`. A practice round does not change `review`. */
 export function applySolve(progress, now) {
   const round = { ...progress.round, isFinished: true };
   if (round.kind === 'practice') return { ...progress, round };
@@ -81,6 +81,10 @@ export function applySolve(progress, now) {
     hasStar: progress.hasStar || isFirstTry,
     review: scheduleReview(progress.review, { isFirstTry, today: getLocalDate(now) }),
   };
+}
+
+export function canShowSolution(progress) {
+  return progress?.status === 'solved' && !isReviewInProgress(progress.round);
 }
 
 function getStartedStatus({ status }) {

@@ -6,3 +6,15 @@ export function getProblemRoute(problemId) {
 export function getReviewRoute(problemId) {
   return `/problem/${problemId}?mode=review`;
 }
+
+export function getResultRoute(problemId) {
+  return `/problem/${problemId}/result`;
+}
+
+export function getTraceRoute(problemId) {
+  return `/problem/${problemId}/trace`;
+}
+
+export function getProblemChatRoute(problemId) {
+  return `/problem/${problemId}/chat`;
+}

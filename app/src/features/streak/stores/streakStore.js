@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { useToday } from '../../../shared/hooks/useToday';
 import { createPersistedStore } from '../../../shared/stores/createPersistedStore';
-import { getLocalDate } from '../../../shared/utils/localDate';
+import { getToday } from '../../../shared/utils/localDate';
 import { EMPTY_STREAK, extendStreak, getStreakLength } from '../utils/streak';
 
 const useStreakStore = createPersistedStore({
@@ -18,7 +18,7 @@ export const { loadData: loadStreak, resetData: resetStreak } = useStreakStore.g
 
 /** Counts today as a day of practice. */
 export function recordPracticeDay() {
-  useStreakStore.getState().updateData((streak) => extendStreak(streak, getLocalDate(new Date())));
+  useStreakStore.getState().updateData((streak) => extendStreak(streak, getToday()));
 }
 
 export function useStreakLength() {

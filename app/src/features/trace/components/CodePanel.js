@@ -1,15 +1,15 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AutoScrollView, CodeLine, CodeSurface, useKeepInView } from '../../../shared/components';
+import { useCodeLines } from '../../../shared/hooks/useCodeLines';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, SPACING } from '../../../shared/styles';
-import { parseCode } from '../../../shared/utils/parseCode';
 
 /** `code` with `firstLine` to `lastLine` highlighted and kept in view, above a footer, `children`. */
 export function CodePanel({ code, firstLine, lastLine, children }) {
   const styles = useStyles();
-  const lines = useMemo(() => parseCode(code), [code]);
+  const lines = useCodeLines(code);
   const isNarrow = useIsNarrowScreen();
   const middleLine = Math.floor((firstLine + lastLine) / 2);
 

@@ -24,7 +24,7 @@ export const PlaybackButtons = memo(function PlaybackButtons({
         onPress={() => actions.moveBySteps(-1)}
       />
       <IconButton
-        {...getPlayButton(isPlaying, isLastStep)}
+        {...getPlayButton({ isPlaying, isLastStep })}
         tone="primary"
         size={isCompact ? MIN_TOUCH_SIZE : REGULAR_PLAY_BUTTON_SIZE}
         onPress={actions.togglePlayback}
@@ -40,7 +40,7 @@ export const PlaybackButtons = memo(function PlaybackButtons({
   );
 });
 
-function getPlayButton(isPlaying, isLastStep) {
+function getPlayButton({ isPlaying, isLastStep }) {
   if (isPlaying) return { label: 'Pause', icon: 'pause' };
   return isLastStep ? { label: 'Replay', icon: 'refresh' } : { label: 'Play', icon: 'play' };
 }

@@ -22,7 +22,9 @@ export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
       <View style={isCompact ? styles.compactControls : styles.regularControls}>
         <View style={[styles.sliderRow, isCompact && styles.compactSliderRow]}>
           <Slider
-            aria-label="Step"
+            // The native slider does not map aria-* props.
+            accessibilityLabel="Step"
+            accessibilityValue={{ text: position }}
             aria-valuemin={1}
             aria-valuemax={stepCount}
             aria-valuenow={stepNumber}

@@ -26,7 +26,7 @@ export function StepStatus({ step }) {
 }
 
 /** The `output` of the run, shown at its last `step`. */
-export function RunResult({ step, output }) {
+export function FinalStepStatus({ step, output }) {
   const styles = useStyles();
 
   return (

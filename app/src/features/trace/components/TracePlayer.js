@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CodePanel } from './CodePanel';
 import { PlaybackControls } from './PlaybackControls';
-import { RunResult, StepStatus } from './StepStatus';
+import { FinalStepStatus, StepStatus } from './StepStatus';
 import { ValuesPanel } from './ValuesPanel';
 import { GUTTER, SPACING } from '../../../shared/styles';
 import { usePlayback } from '../hooks/usePlayback';
@@ -18,7 +18,7 @@ export function TracePlayer({ code, trace }) {
       <View style={styles.panels}>
         <CodePanel code={code} firstLine={step.firstLine} lastLine={step.lastLine}>
           {stepIndex === stepCount - 1 ? (
-            <RunResult step={step} output={trace.output} />
+            <FinalStepStatus step={step} output={trace.output} />
           ) : (
             <StepStatus step={step} />
           )}

@@ -10,7 +10,7 @@ import { MapValue } from './values/MapValue';
 import { NodeDiagram } from './values/NodeDiagram';
 import { ScalarValue } from './values/ScalarValue';
 import { AutoScrollView, Card, useKeepInView } from '../../../shared/components';
-import { CONTENT_COLUMN, GUTTER, SPACING } from '../../../shared/styles';
+import { getContentWidth, GUTTER, SPACING } from '../../../shared/styles';
 import { findChangedSlot } from '../utils/changes';
 
 const CARD_BORDER_WIDTH = 1;
@@ -48,7 +48,7 @@ export function ValuesPanel({ trace, step }) {
         slot={slot}
         state={step.states[index]}
         previousState={step.previousStates[index]}
-        width={Math.min(width, CONTENT_COLUMN.maxWidth) - HORIZONTAL_INSET}
+        width={getContentWidth(width) - HORIZONTAL_INSET}
         fontScale={fontScale}
         isScrollTarget={slot === scrollTarget}
       />

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 const STEP_INTERVAL_MS = 900;
 
 /**
- * Holds the position in a trace of `stepCount` steps. `actions` keeps its identity, and moving by
- * hand pauses the playback.
+ * Holds the position in a trace of `stepCount` steps. `actions` keeps its identity, and `seekToStep`
+ * and `moveBySteps` pause the playback.
  */
 export function usePlayback(stepCount) {
   const [{ stepIndex, isPlaying }, setPlayback] = useState({ stepIndex: 0, isPlaying: false });

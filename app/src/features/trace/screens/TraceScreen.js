@@ -4,6 +4,7 @@ import { Screen, ScreenHeader } from '../../../shared/components';
 import { SolvedProblemGuard } from '../../problems';
 import { TracePlayer } from '../components/TracePlayer';
 import { getTrace } from '../services/traceCatalog';
+import { getSolutionCode } from '../utils/solutionCode';
 
 export function TraceScreen() {
   return <SolvedProblemGuard Content={SolutionTrace} />;
@@ -17,12 +18,5 @@ function SolutionTrace({ problem }) {
       <ScreenHeader eyebrow="Watch it run" title={problem.title} />
       <TracePlayer code={getSolutionCode(problem)} trace={trace} />
     </Screen>
-  );
-}
-
-function getSolutionCode({ codeTemplate, blanks }) {
-  return blanks.reduce(
-    (code, { id, answer }) => code.replace(`{{${id}}}`, () => answer),
-    codeTemplate,
   );
 }

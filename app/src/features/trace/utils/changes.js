@@ -47,3 +47,11 @@ export function findChangedSlot(slots, { states, previousStates }) {
   const changedStructure = changedSlots.find((slot) => slot.kind !== 'scalar');
   return changedStructure ?? filterChanged('markers')[0] ?? changedSlots[0];
 }
+
+/** Returns the status of the cell at `column` of a grid row that holds `texts` and `markers`. */
+export function getGridCellStatus(column, { texts, previousTexts, markers }) {
+  if (texts[column] !== undefined && texts[column] !== previousTexts[column]) return 'changed';
+  // The marker of a for-each loop has no column, and marks the whole row.
+  if (markers.some(([, , markedColumn = column]) => markedColumn === column)) return 'current';
+  return texts[column] === undefined ? 'empty' : 'unchanged';
+}

@@ -1,9 +1,13 @@
-import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '../../../shared/styles';
+import {
+  CODE_CHARACTER_WIDTH_EM,
+  FONT_FAMILIES,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../../shared/styles';
 
 export const MARKER_FONT = { fontFamily: FONT_FAMILIES.code, fontSize: 10, lineHeight: 12 };
 export const CELL_GAP = SPACING.xs;
 
-const CHARACTER_WIDTH_RATIO = 0.6;
 const MIN_CELL_WIDTH = 25;
 const MAX_CELL_WIDTH = 36;
 const CELL_INSET = 9;
@@ -12,7 +16,7 @@ const WIDE_CELL_INSET = 16;
 /** Returns the width of the longest of `texts` in the monospaced `font`. */
 export function getMaxTextWidth(texts, font) {
   const length = Math.max(0, ...texts.map((text) => text?.length ?? 0));
-  return Math.ceil(length * font.fontSize * CHARACTER_WIDTH_RATIO);
+  return Math.ceil(length * font.fontSize * CODE_CHARACTER_WIDTH_EM);
 }
 
 /**

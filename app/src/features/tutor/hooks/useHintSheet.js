@@ -8,16 +8,10 @@ import {
   useHints,
   useIsHintPending,
 } from '../stores/hintStore';
-import { findHint, getHintLevelReached, getNextHintLevel } from '../utils/hintLevels';
+import { findHint, getInitialLevel, getNextHintLevel } from '../utils/hintLevels';
 
 // A fast reply relabels the request button between the two taps of a double tap.
 const REQUEST_COOLDOWN_MS = 700;
-
-function getInitialLevel({ hints, tutorStatus, isHintPending }) {
-  const nextLevel = getNextHintLevel(hints);
-  const showsNextLevel = hints.length === 0 || isHintPending || tutorStatus === 'outOfHints';
-  return showsNextLevel && nextLevel !== null ? nextLevel : getHintLevelReached(hints);
-}
 
 /** The state of the open hint sheet of `problem`. Selecting the next level also requests it. */
 export function useHintSheet({ problem, getFilled, onHintView }) {

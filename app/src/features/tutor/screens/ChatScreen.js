@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, ScreenHeader } from '../../../shared/components';
 import { BalanceBadge } from '../../wallet';
-import { ChatThread } from '../components/Conversation';
+import { ChatThread } from '../components/ChatThread';
 
 /** A `ChatThread` under a header with `title`, kept above the keyboard. */
 export function ChatScreen({ title, ...conversationProps }) {

@@ -1,6 +1,6 @@
 import { ChatScreen } from './ChatScreen';
 import { useHints } from '../stores/hintStore';
-import { getHintLevelReached, MAX_HINT_LEVEL } from '../utils/hintLevels';
+import { getChatHintLevel } from '../utils/hintLevels';
 import { buildProblemField } from '../utils/requestFields';
 
 const STARTER_QUESTIONS = [
@@ -12,7 +12,7 @@ const STARTER_QUESTIONS = [
 /** The chat about `problem` with its `filled` tokens. Once `isSolved`, it may discuss answers. */
 export function ProblemChat({ problem, filled, isSolved }) {
   const hints = useHints(problem.id);
-  const hintLevel = isSolved ? MAX_HINT_LEVEL : getHintLevelReached(hints);
+  const hintLevel = getChatHintLevel({ hints, isSolved });
 
   return (
     <ChatScreen

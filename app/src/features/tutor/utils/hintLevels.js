@@ -30,3 +30,15 @@ export function getLevelStatus(hints, level) {
   if (findHint(hints, level)) return 'received';
   return level === getNextHintLevel(hints) ? 'available' : 'locked';
 }
+
+/** Returns the level that is selected when the hint sheet opens. */
+export function getInitialLevel({ hints, tutorStatus, isHintPending }) {
+  const nextLevel = getNextHintLevel(hints);
+  const showsNextLevel = hints.length === 0 || isHintPending || tutorStatus === 'outOfHints';
+  return showsNextLevel && nextLevel !== null ? nextLevel : getHintLevelReached(hints);
+}
+
+/** Returns the `hintLevel` of a problem chat. At the maximum, the proxy allows answers. */
+export function getChatHintLevel({ hints, isSolved }) {
+  return isSolved ? MAX_HINT_LEVEL : getHintLevelReached(hints);
+}

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { creditAdReward } from './walletStore';
 
+// Shared by every screen that offers an ad, so that only one ad plays and is credited at a time.
 const useRewardedAdStore = create(() => ({ isPlaying: false, removeRewardListener: null }));
 
 /**

@@ -38,7 +38,8 @@ export const Cell = memo(function Cell({
 });
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5 },
+  // Android keeps the dash pattern when borderStyle is removed.
+  cell: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderStyle: 'solid' },
   absentCell: { borderStyle: 'dashed' },
   removedText: { textDecorationLine: 'line-through' },
 });

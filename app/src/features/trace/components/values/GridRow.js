@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Caption } from './Caption';
 import { Cell } from './Cell';
 import { TYPOGRAPHY } from '../../../../shared/styles';
+import { getGridCellStatus } from '../../utils/changes';
 import { getAxisNames, GRID_GAP } from '../../utils/gridLayout';
 
 const CELL_RADIUS = 6;
@@ -16,13 +17,6 @@ export const GridRow = memo(function GridRow({
   previousTexts = [],
   markers = [],
 }) {
-  function getStatus(column) {
-    if (texts[column] !== undefined && texts[column] !== previousTexts[column]) return 'changed';
-    // The marker of a for-each loop has no column, and marks the whole row.
-    if (markers.some(([, , markedColumn = column]) => markedColumn === column)) return 'current';
-    return texts[column] === undefined ? 'empty' : 'unchanged';
-  }
-
   return (
     <View style={[styles.row, { marginTop: layout.getBoxGap(row) }]}>
       <Caption
@@ -35,7 +29,7 @@ export const GridRow = memo(function GridRow({
         <Cell
           key={column}
           text={texts[column]}
-          status={getStatus(column)}
+          status={getGridCellStatus(column, { texts, previousTexts, markers })}
           width={layout.cellWidth}
           minHeight={layout.cellHeight}
           marginLeft={layout.getBoxGap(column)}

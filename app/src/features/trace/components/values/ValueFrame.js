@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../shared/components';
 import { FONT_FAMILIES, SPACING } from '../../../../shared/styles';
 
-/** A drawing under its `name` and a `note`. A screen reader hears `description` in its stead. */
+/** A drawing under its `name` and a `note`. `description` is its accessibility label. */
 export function ValueFrame({ name, note, description, headerEnd, children }) {
   return (
     <View accessible role="img" aria-label={`${name}: ${description}`} style={styles.frame}>
