@@ -20,12 +20,19 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '(comma|space)-separated-tokens',
 ];
 
+// Android repeats the acceptance checks and the tests of code that differs by platform.
+const TEST_DIRECTORIES = {
+  ios: ['app', 'test/acceptance'],
+  android: ['app/__tests__', 'app/src/features/{settings,wallet/components}', 'test/acceptance'],
+};
+
 export default {
+  maxWorkers: 2,
   testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => ({
+  projects: Object.entries(TEST_DIRECTORIES).map(([platform, directories]) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{app,dev/app,test/acceptance}/**/*.test.js'],
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
   })),

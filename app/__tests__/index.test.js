@@ -2,10 +2,9 @@ import notifee from '@notifee/react-native';
 import { screen } from '@testing-library/react-native';
 
 import '../index';
-import { pressButton, solveProblem } from '../../test/support/actions';
+import { pressButton, pressSheetButton, solveProblem } from '../../test/support/actions';
 import { confirmReminderTime, setReminderSwitch } from '../../test/support/reminderActions';
 import { advanceTime, readStoredData, renderApp } from '../../test/support/renderApp';
-import { pressSheetButton } from '../../test/support/tutorActions';
 import { registerApp } from '../src/registerApp';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));

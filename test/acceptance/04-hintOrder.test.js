@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressSheetButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { STUB_HINT_TEXTS } from '../support/stubProxy';
-import {
-  getShownBalance,
-  pressSheetButton,
-  requestHint,
-  setUpStubProxy,
-} from '../support/tutorActions';
+import { getShownBalance, requestHint, setUpStubProxy } from '../support/tutorActions';
 
 const stubProxy = setUpStubProxy();
 

@@ -1,11 +1,6 @@
+import { getButton, pressSheetButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
-import {
-  emitAdEvents,
-  getButton,
-  getShownBalance,
-  pressSheetButton,
-  setUpStubProxy,
-} from '../support/tutorActions';
+import { emitAdEvents, getShownBalance, setUpStubProxy } from '../support/tutorActions';
 import { createWallet } from '../support/tutorData';
 
 const stubProxy = setUpStubProxy();

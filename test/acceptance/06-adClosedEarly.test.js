@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressSheetButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
-import {
-  emitAdEvents,
-  getShownBalance,
-  pressSheetButton,
-  setUpStubProxy,
-} from '../support/tutorActions';
+import { emitAdEvents, getShownBalance, setUpStubProxy } from '../support/tutorActions';
 import { createWallet } from '../support/tutorData';
 
 const stubProxy = setUpStubProxy();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton } from '../support/actions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import {
-  getButton,
   getShownBalance,
   setUpStubProxy,
   submitQuestion,

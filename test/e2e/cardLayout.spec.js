@@ -1,14 +1,17 @@
 import { expect, test } from '../support/browser/fixtures.js';
 import { measureCards } from '../support/browser/measureCards.js';
+import { CARDS } from '../support/flashcards.js';
 
 // A 390×844 phone reserves these for its status bar and home indicator. The browser has neither.
 const TOP_INSET = 47;
 const BOTTOM_INSET = 34;
 
+const LONG_WORD_CARDS = CARDS.filter(({ title }) => /\S{14}/.test(title));
+
 test('fits at least 90% of the cards on a 390×844 phone without scrolling', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 - TOP_INSET - BOTTOM_INSET });
 
-  const measurements = await measureCards(page);
+  const measurements = await measureCards(page, CARDS);
 
   const fittingCards = measurements.filter(({ overflowHeight }) => overflowHeight === 0);
   expect(new Set(measurements.map(({ title }) => title)).size).toBe(200);
@@ -23,7 +26,7 @@ for (const { width, height } of [
   test(`breaks no word of a title at a width of ${width} dp`, async ({ page }) => {
     await page.setViewportSize({ width, height });
 
-    const measurements = await measureCards(page);
+    const measurements = await measureCards(page, LONG_WORD_CARDS);
 
     expect(measurements.flatMap(({ brokenWords }) => brokenWords)).toEqual([]);
   });

@@ -60,3 +60,10 @@ test('the longest problem', async ({ page }) => {
   await tapTokens(page, getAnswers(LONGEST_PROBLEM.id).slice(0, -1));
   await captureScreen(page, 'problem-longest-filling');
 });
+
+test('offline', async ({ page }) => {
+  await openApp(page, { route: '/problem/two-sum' });
+  await tapTokens(page, ANSWERS.slice(0, 1));
+  await page.context().setOffline(true);
+  await captureScreen(page, 'problem-offline');
+});

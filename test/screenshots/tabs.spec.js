@@ -2,6 +2,7 @@ import { openApp, tapButton, tapTokens } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
 import { getAnswers, PROBLEMS } from '../support/content.js';
+import { CARDS, createTrickyReviews } from '../support/flashcards.js';
 import { createSolvedProgressById } from '../support/storedData.js';
 
 test('Home on a fresh install', { tag: '@tablet' }, async ({ page }) => {
@@ -24,8 +25,8 @@ test('Home with reviews due', async ({ page }) => {
     ...createSolvedProgressById(PROBLEMS.slice(0, 2), { review }),
   };
   const streak = { dayCount: 6, lastActiveDate: '2027-01-11' };
-  await page.clock.setSystemTime('2027-01-11T10:00:00Z');
-  await openApp(page, { storedData: { progress, streak } });
+  const cardReviews = createTrickyReviews(CARDS.slice(0, 3));
+  await openApp(page, { storedData: { progress, streak, cardReviews } });
   await captureScreen(page, 'home-reviews-due');
 });
 

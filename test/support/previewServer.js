@@ -1,9 +1,10 @@
 import express from 'express';
 import { execSync } from 'node:child_process';
-import { once } from 'node:events';
 import { resolve } from 'node:path';
 
-export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
+import { startLoopbackServer } from './loopbackServer.js';
+
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** Exports the browser preview in production mode, and resolves to a server for it on loopback. */
@@ -12,10 +13,8 @@ export async function startPreviewServer() {
   execSync(`npm run export -w dev -- --output-dir ${outputDirectory}`, { stdio: 'inherit' });
 
   const root = resolve('dev', outputDirectory);
-  const server = express()
+  const app = express()
     .use(express.static(root))
-    .use((_request, response) => response.sendFile('index.html', { root }))
-    .listen(PREVIEW_PORT, '127.0.0.1');
-  await once(server, 'listening');
-  return server;
+    .use((_request, response) => response.sendFile('index.html', { root }));
+  return startLoopbackServer(app, PREVIEW_PORT);
 }

@@ -1,15 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setTimeout as sleepInRealTime } from 'node:timers/promises';
 
-import { pressButton } from './actions';
+import { pressButton, TRANSITION_DURATION_MS } from './actions';
 import { advanceTime } from './renderApp';
 import { startStubProxy } from './stubProxy';
 
 const POLL_INTERVAL_MS = 5;
 const MAX_POLL_COUNT = 4000;
-
-// Longer than a sheet's animation and than the request button's cooldown.
-const TRANSITION_DURATION_MS = 1000;
 
 /** Starts a stub proxy for each test of the file. The returned object is the current one. */
 export function setUpStubProxy() {
@@ -31,12 +28,6 @@ export async function waitUntil(predicate) {
 
 export function waitForRequestEnd() {
   return waitUntil(() => screen.queryByLabelText('The tutor is typing') === null);
-}
-
-/** Presses the button `name`, and lets the sheet that it opens or hides finish its animation. */
-export async function pressSheetButton(name) {
-  await pressButton(name);
-  await advanceTime(TRANSITION_DURATION_MS);
 }
 
 /** Requests a hint with the button `name`, and waits until the next one can be requested. */
@@ -65,10 +56,6 @@ export async function askQuestion(question) {
 export async function emitAdEvents(adService, ...eventNames) {
   for (const eventName of eventNames) await act(async () => adService.emitEvent(eventName));
   await advanceTime(TRANSITION_DURATION_MS);
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 /** Returns the number on the screen's balance badge, which a sheet or an ad may cover. */

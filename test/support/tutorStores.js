@@ -2,10 +2,10 @@ import { getProblem } from './content';
 import { resetStores } from './mockZustand';
 import { loadHints, requestNextHint } from '../../app/src/features/tutor/stores/hintStore';
 import { grantDailyHints, loadWallet } from '../../app/src/features/wallet/stores/walletStore';
-import { getLocalDate } from '../../app/src/shared/utils/localDate';
+import { getToday } from '../../app/src/shared/utils/localDate';
 
 export function grantTodaysHints() {
-  return grantDailyHints(getLocalDate(new Date()));
+  return grantDailyHints(getToday());
 }
 
 /** Discards all in-memory state, then loads the tutor's and the wallet's stores as a launch does. */

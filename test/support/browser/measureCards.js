@@ -1,20 +1,23 @@
 import { openApp, tapButton } from './actions.js';
 import { startRefreshSession } from './feedActions.js';
-import { CARDS } from '../flashcards.js';
+import { createTrickyReviews } from '../flashcards.js';
 
 const SESSION_LENGTH = 20;
 
 /**
- * Pages through the feed until it has shown every card, and resolves to one
+ * Pages through the feed until it has shown all of `cards`, and resolves to one
  * `{ title, overflowHeight, brokenWords }` for each.
  */
-export async function measureCards(page) {
+export async function measureCards(page, cards) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await openApp(page, { route: '/refresh' });
+  await openApp(page, {
+    route: '/refresh',
+    storedData: { cardReviews: createTrickyReviews(cards) },
+  });
   await startRefreshSession(page, SESSION_LENGTH);
 
   const measurements = [];
-  while (measurements.length < CARDS.length) {
+  while (measurements.length < cards.length) {
     measurements.push(...(await page.evaluate(measureDeck, SESSION_LENGTH)));
     await tapButton(page, `Another ${SESSION_LENGTH} cards`);
   }

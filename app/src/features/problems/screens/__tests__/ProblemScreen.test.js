@@ -58,6 +58,7 @@ describe('filling blanks', () => {
     await pressTokens(['seen.get(diff)']);
 
     expect(highlightJava).toHaveBeenCalledTimes(1);
+    highlightJava.mockRestore();
   });
 
   it('re-renders only the filled blank, the next blank and the used token', async () => {
@@ -67,6 +68,7 @@ describe('filling blanks', () => {
     await pressTokens(['seen.get(diff)']);
 
     const renderedTexts = renderText.mock.calls.map(([props]) => props.children);
+    renderText.mockRestore();
     expect(renderedTexts).toEqual([1, 'seen.get(diff)', 2, null, 'seen.get(diff)']);
   });
 });

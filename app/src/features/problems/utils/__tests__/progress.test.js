@@ -4,6 +4,7 @@ import {
   applyFills,
   applyHintView,
   applySolve,
+  canShowSolution,
   createProgress,
   reconcilePool,
   startDueReview,
@@ -35,7 +36,21 @@ describe('status', () => {
   });
 });
 
+describe('canShowSolution', () => {
+  it.each([
+    ['in progress', false, FILLED],
+    ['solved', true, SOLVED],
+    ['under review', false, startDueReview(SOLVED, POOL, '2027-01-20')],
+  ])('for a problem that is %s returns %s', (_description, expected, progress) => {
+    expect(canShowSolution(progress)).toBe(expected);
+  });
+});
+
 describe('applyCheck', () => {
+  it('keeps solvedAt after a reset', () => {
+    expect(applyCheck(applyFills(SOLVED, { b1: null })).solvedAt).toBe('2027-01-11T09:00:00.000Z');
+  });
+
   it('counts every press of Check in attempts', () => {
     expect(applyCheck(applyCheck(SOLVED)).attempts).toBe(3);
   });

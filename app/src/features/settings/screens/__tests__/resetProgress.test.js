@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../../../../test/support/actions';
+import {
+  pressButton,
+  pressControl,
+  pressSheetButton,
+} from '../../../../../../test/support/actions';
 import { getProblem } from '../../../../../../test/support/content';
 import { CARDS, createTrickyReviews } from '../../../../../../test/support/flashcards';
 import { readStoredData, relaunchApp, renderApp } from '../../../../../../test/support/renderApp';
 import { createSolvedProgressById } from '../../../../../../test/support/storedData';
-import {
-  pressSheetButton,
-  setUpStubProxy,
-  waitUntil,
-} from '../../../../../../test/support/tutorActions';
+import { setUpStubProxy, waitUntil } from '../../../../../../test/support/tutorActions';
 import {
   createHints,
   createStoredConversation,

@@ -18,11 +18,16 @@ async function openTrace(problemId, stepNumber = 1) {
 }
 
 describe('access', () => {
-  it('opens from a solved problem, before its first line, with its input', async () => {
+  it('opens from a solved problem, before its first line', async () => {
     await openSolvedProblem('two-sum');
     await pressButton('Watch it run');
 
     expect(screen.getByText('This method has not run yet')).toBeOnTheScreen();
+  });
+
+  it('shows the input', async () => {
+    await openTrace('two-sum');
+
     expect(screen.getByText('nums = [4, 9, 1, 6],')).toBeOnTheScreen();
   });
 

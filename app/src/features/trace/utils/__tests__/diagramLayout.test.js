@@ -51,3 +51,12 @@ describe.each(DIAGRAMS)('the diagram of %s at 320 dp', (_problemId, slot) => {
     ).toEqual([]);
   });
 });
+
+it('has a diagram for every problem with a ListNode or a TreeNode', () => {
+  const diagramIds = DIAGRAMS.map(([problemId]) => problemId);
+  const nodeProblems = PROBLEMS.filter(({ codeTemplate }) =>
+    /ListNode|TreeNode/.test(codeTemplate),
+  );
+
+  expect(diagramIds).toEqual(expect.arrayContaining(nodeProblems.map((problem) => problem.id)));
+});

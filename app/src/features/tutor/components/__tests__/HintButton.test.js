@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../../../test/support/actions';
+import { getButton, pressButton, pressSheetButton } from '../../../../../../test/support/actions';
 import { connectNetwork, disconnectNetwork } from '../../../../../../test/support/device';
 import {
   advanceTime,
@@ -10,9 +10,7 @@ import {
 } from '../../../../../../test/support/renderApp';
 import { STUB_HINT_TEXTS } from '../../../../../../test/support/stubProxy';
 import {
-  getButton,
   getShownBalance,
-  pressSheetButton,
   requestHint,
   setUpStubProxy,
   waitForRequestEnd,
@@ -54,7 +52,7 @@ describe('requesting', () => {
     expect(getButton('Hint')).toBeDisabled();
   });
 
-  it('buys one level when the reply arrives between the taps of a double tap', async () => {
+  it('charges one hint when the reply arrives between the taps of a double tap', async () => {
     await renderHintSheet();
 
     await pressButton('Get nudge · 1 hint');
@@ -146,9 +144,14 @@ describe('at balance 0', () => {
 describe('offline', () => {
   beforeEach(disconnectNetwork);
 
-  it('reads "Needs connection" until the connection returns', async () => {
+  it('reads "Needs connection" and is disabled', async () => {
     await renderProblem();
+
     expect(getButton('Needs connection')).toBeDisabled();
+  });
+
+  it('is enabled when the connection returns', async () => {
+    await renderProblem();
 
     await connectNetwork();
 
@@ -186,4 +189,13 @@ it('opens the chat of the problem from "Ask AI a question"', async () => {
   await pressSheetButton('Ask AI a question');
 
   expect(screen.getByText('Ask about this problem')).toBeOnTheScreen();
+});
+
+it('keeps received hints when the blanks are reset', async () => {
+  await renderProblem({ hints: createHints('two-sum', 1) });
+
+  await pressButton('Reset');
+  await pressSheetButton('Get hint');
+
+  expect(screen.getByText('Stored hint 1')).toBeOnTheScreen();
 });

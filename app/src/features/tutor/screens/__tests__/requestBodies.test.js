@@ -1,10 +1,9 @@
-import { pressButton } from '../../../../../../test/support/actions';
+import { pressButton, pressSheetButton } from '../../../../../../test/support/actions';
 import { getProblem, readContentFile } from '../../../../../../test/support/content';
 import { readStoredData, renderApp } from '../../../../../../test/support/renderApp';
 import { createSolvedProgressById } from '../../../../../../test/support/storedData';
 import {
   askQuestion,
-  pressSheetButton,
   requestHint,
   setUpStubProxy,
 } from '../../../../../../test/support/tutorActions';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createHouseAdService, HouseAdHost } from '../..';
-import { pressButton } from '../../../../../../test/support/actions';
+import { pressButton, pressSheetButton } from '../../../../../../test/support/actions';
 import { setAppState } from '../../../../../../test/support/device';
 import { advanceTime, relaunchApp, renderApp } from '../../../../../../test/support/renderApp';
-import { getShownBalance, pressSheetButton } from '../../../../../../test/support/tutorActions';
+import { getShownBalance } from '../../../../../../test/support/tutorActions';
 
 beforeEach(async () => {
   await renderApp({ adService: createHouseAdService(), AdHost: HouseAdHost });
