@@ -1,7 +1,7 @@
 statement: >-
   Return all unique triplets of values, taken from three different indices of `nums`, that sum to
   zero. The triplets, and the values within each, may be in any order. Values may repeat and lie
-  between -10^6 and 10^6.
+  between -10⁶ and 10⁶.
 code: |
   List<List<Integer>> threeSum(
       int[] nums) {

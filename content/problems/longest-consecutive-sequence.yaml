@@ -1,6 +1,6 @@
 statement: >-
   Return the length of the longest sequence of consecutive integers, such as 3, 4, 5, that all occur
-  in `nums`, in any order. Use linear time. Values may repeat and lie between -10^9 and 10^9.
+  in `nums`, in any order. Use linear time. Values may repeat and lie between -10⁹ and 10⁹.
 code: |
   int longestConsecutive(int[] nums) {
     Set<Integer> set = new HashSet<>();

@@ -65,13 +65,13 @@ approach:
   concept: >-
     Every valid partition is a palindromic prefix followed by a valid partition of the suffix.
     Testing the prefix before recursing prunes invalid branches. With n characters there are fewer
-    than 2^n partitions, each built in linear time.
+    than 2ⁿ partitions, each built in linear time.
   steps:
     - Try each prefix of the remaining characters.
     - If it is a palindrome, add it to the path and partition the suffix.
     - Remove it before trying a longer prefix.
     - Record the path when no characters remain.
-  timeComplexity: O(n · 2^n)
+  timeComplexity: O(n · 2ⁿ)
   spaceComplexity: O(n)
 judge:
   comparator: unordered

@@ -57,14 +57,14 @@ approach:
   question: At which point in the search do two branches become identical?
   concept: >-
     Duplicate subsets arise when equal values are tried at the same depth, so backtracking tries
-    only the first of them. For n elements there are up to 2^n subsets, each copied in linear time.
+    only the first of them. For n elements there are up to 2ⁿ subsets, each copied in linear time.
     The space bound excludes the output.
   steps:
     - Sort so that equal values are adjacent.
     - Add a copy of the current subset at the start of each call.
     - Try each later element, except a duplicate of the one just tried.
     - Add it, recurse, then remove it.
-  timeComplexity: O(n · 2^n)
+  timeComplexity: O(n · 2ⁿ)
   spaceComplexity: O(n)
 judge:
   comparator: unorderedDeep

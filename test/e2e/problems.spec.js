@@ -8,6 +8,7 @@ import {
 } from '../support/browser/actions.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { getAnswers, PROBLEMS } from '../support/content.js';
+import { createSolvedProgressById } from '../support/storedData.js';
 
 test('a solved problem is still solved after a reload', async ({ page }) => {
   await openApp(page);
@@ -25,6 +26,15 @@ test('a problem can be solved with reduced motion', async ({ page }) => {
   await solveProblem(page, 'two-sum');
 
   await expect(page.getByText('Solved!')).toBeVisible();
+});
+
+test('the plan opens the list at the current day', async ({ page }) => {
+  await openApp(page, {
+    storedData: { progress: createSolvedProgressById(PROBLEMS.slice(0, 60)) },
+  });
+  await tapButton(page, /^30-day plan/);
+
+  await expect(page.getByRole('heading', { name: /^Day 21/ })).toBeInViewport();
 });
 
 for (const route of ['/', '/problems', '/problem/two-sum']) {

@@ -2,13 +2,9 @@ import { startDevProxy } from '../../dev/proxy/startDevProxy.js';
 import { getButton, openApp, tapButton, tapTokens } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { routeProxyRequests, test } from '../support/browser/fixtures.js';
-import {
-  createTodaysWallet,
-  submitQuestion,
-  typeQuestion,
-} from '../support/browser/tutorActions.js';
+import { submitQuestion, typeQuestion } from '../support/browser/tutorActions.js';
 import { LOOPBACK_HOST } from '../support/loopbackServer.js';
-import { createHints, createStoredConversation } from '../support/tutorData.js';
+import { createHints, createStoredConversation, createWallet } from '../support/tutorData.js';
 
 const PROBLEM_ROUTE = '/problem/two-sum';
 const CHAT_ROUTE = '/card/component-vs-bean/chat';
@@ -86,7 +82,7 @@ test.describe('with a failing proxy', () => {
 });
 
 test('the hint sheet at balance 0, then after a failed ad', async ({ page }) => {
-  const storedData = { wallet: createTodaysWallet(), hints: createHints('two-sum', 1) };
+  const storedData = { wallet: createWallet(), hints: createHints('two-sum', 1) };
   await openApp(page, { route: PROBLEM_ROUTE, storedData });
   await tapButton(page, 'Get hint');
   await captureScreen(page, 'hint-balance-0');
@@ -99,7 +95,7 @@ test('the hint sheet at balance 0, then after a failed ad', async ({ page }) => 
 });
 
 test('the hint sheet at the daily ad limit, then offline', async ({ page, context }) => {
-  const storedData = { wallet: createTodaysWallet({ adRewardsToday: 5 }) };
+  const storedData = { wallet: createWallet({ adRewardsToday: 5 }) };
   await openApp(page, { route: PROBLEM_ROUTE, storedData });
   await tapButton(page, 'Get hint');
   await captureScreen(page, 'hint-ad-limit');
@@ -109,7 +105,7 @@ test('the hint sheet at the daily ad limit, then offline', async ({ page, contex
 });
 
 test('a chat at balance 0, then offline', async ({ page, context }) => {
-  const storedData = { ...STORED_CHAT, wallet: createTodaysWallet() };
+  const storedData = { ...STORED_CHAT, wallet: createWallet() };
   await openApp(page, { route: CHAT_ROUTE, storedData });
   await typeQuestion(page, 'What about @Service?');
   await captureScreen(page, 'chat-balance-0');

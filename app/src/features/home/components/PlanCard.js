@@ -10,7 +10,7 @@ const NUMBER_COLORS = { done: 'onPrimary', current: 'heading', open: 'textMuted'
 
 /**
  * The plan as a grid of days, with `currentDay` outlined. A cell is too small to tap, so the whole
- * card opens the Problems tab.
+ * card opens the Problems tab at `currentDay`.
  */
 export function PlanCard({ planDays, currentDay }) {
   const styles = useStyles();
@@ -18,7 +18,10 @@ export function PlanCard({ planDays, currentDay }) {
   const summary = `${planDays.filter(isDayDone).length} of ${planDays.length} days done`;
 
   return (
-    <Touchable aria-label={`${title}, ${summary}`} onPress={() => router.navigate('/problems')}>
+    <Touchable
+      aria-label={`${title}, ${summary}`}
+      onPress={() => router.navigate({ pathname: '/problems', params: { day: currentDay } })}
+    >
       <Card style={styles.card}>
         <View style={styles.header}>
           <AppText variant="label" style={styles.title}>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../shared/components';
@@ -7,13 +6,7 @@ import { GUTTER, SPACING } from '../../../shared/styles';
 /**
  * One chip for each entry of `labelByValue`, after a chip labelled `emptyLabel` whose value is null.
  */
-export const FilterChips = memo(function FilterChips({
-  label,
-  emptyLabel,
-  labelByValue,
-  selectedValue,
-  onChange,
-}) {
+export function FilterChips({ label, emptyLabel, labelByValue, selectedValue, onChange }) {
   const options = [[null, emptyLabel], ...Object.entries(labelByValue)];
 
   return (
@@ -37,7 +30,7 @@ export const FilterChips = memo(function FilterChips({
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { DayHeader } from './DayHeader';
 import { ProblemRow } from './ProblemRow';
@@ -9,19 +8,20 @@ import { GUTTER } from '../../../shared/styles';
 import { PROBLEMS } from '../services/problemCatalog';
 import { buildListItems } from '../utils/problemList';
 
-/** The problems that match `difficulty` and `status`, grouped by day. A null filter matches all. */
-export function ProblemList({ progressById, difficulty, status, onClearFilters }) {
-  const listRef = useRef(null);
+/**
+ * The problems that match `difficulty` and `status`, grouped by day and opened at `initialDay`. A
+ * null filter matches all.
+ */
+export function ProblemList({ ref, initialDay, progressById, difficulty, status, onClearFilters }) {
   const paddingBottom = useTabBarClearance();
   const items = useMemo(
     () => buildListItems(PROBLEMS, progressById, { difficulty, status }),
     [progressById, difficulty, status],
   );
 
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [difficulty, status]);
+  const initialIndex = items.findIndex(
+    ({ type, props }) => type === 'day' && props.day === initialDay,
+  );
 
   if (items.length === 0) {
     return (
@@ -38,7 +38,8 @@ export function ProblemList({ progressById, difficulty, status, onClearFilters }
 
   return (
     <FlashList
-      ref={listRef}
+      ref={ref}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

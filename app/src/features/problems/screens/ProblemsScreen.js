@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useLocalSearchParams, useScrollToTop } from 'expo-router';
+import { useRef, useState } from 'react';
 
 import { AppText, Screen, TabHeader } from '../../../shared/components';
 import { FilterChips } from '../components/FilterChips';
@@ -8,14 +9,19 @@ import { PROBLEMS } from '../services/problemCatalog';
 import { DIFFICULTY_LABELS, STATUS_LABELS } from '../utils/labels';
 import { countSolved } from '../utils/plan';
 
+const NO_FILTERS = { difficulty: null, status: null };
+
 export function ProblemsScreen() {
   const progressById = useProgressOnFocus();
-  const [difficulty, setDifficulty] = useState(null);
-  const [status, setStatus] = useState(null);
+  const { day } = useLocalSearchParams();
+  const [{ difficulty, status }, setFilters] = useState(NO_FILTERS);
+  const listRef = useRef(null);
 
-  function clearFilters() {
-    setDifficulty(null);
-    setStatus(null);
+  useScrollToTop(listRef);
+
+  function applyFilters(changes) {
+    setFilters({ difficulty, status, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -30,20 +36,23 @@ export function ProblemsScreen() {
         emptyLabel="All"
         labelByValue={DIFFICULTY_LABELS}
         selectedValue={difficulty}
-        onChange={setDifficulty}
+        onChange={(value) => applyFilters({ difficulty: value })}
       />
       <FilterChips
         label="Status"
         emptyLabel="Any"
         labelByValue={STATUS_LABELS}
         selectedValue={status}
-        onChange={setStatus}
+        onChange={(value) => applyFilters({ status: value })}
       />
       <ProblemList
+        key={day}
+        ref={listRef}
+        initialDay={Number(day)}
         progressById={progressById}
         difficulty={difficulty}
         status={status}
-        onClearFilters={clearFilters}
+        onClearFilters={() => applyFilters(NO_FILTERS)}
       />
     </Screen>
   );

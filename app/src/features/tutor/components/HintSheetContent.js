@@ -46,7 +46,7 @@ export function HintSheetContent({
   return (
     <View style={styles.sheet}>
       <BalanceHeader eyebrow="AI tutor" title="Work it out, step by step" />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} persistentScrollbar contentContainerStyle={styles.content}>
         <HintLevelButtons
           hints={sheet.hints}
           selectedLevel={selectedLevel}

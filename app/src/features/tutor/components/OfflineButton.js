@@ -1,4 +1,5 @@
 import { Button } from '../../../shared/components';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { useConversation } from '../hooks/useConversation';
 
 /**
@@ -7,11 +8,12 @@ import { useConversation } from '../hooks/useConversation';
  */
 export function OfflineButton({ contextKey, receivedHintCount = 0, onPress, style }) {
   const { messages } = useConversation(contextKey);
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <Button
       label="Needs connection"
-      icon="cloud-offline-outline"
+      icon={isNarrowScreen ? undefined : 'cloud-offline-outline'}
       variant="secondary"
       disabled={receivedHintCount === 0 && messages.length === 0}
       onPress={onPress}
