@@ -1,8 +1,9 @@
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import ioniconsFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+
+import montserratBold from '../../assets/fonts/Montserrat-Bold.ttf';
+import montserratMedium from '../../assets/fonts/Montserrat-Medium.ttf';
+import montserratSemiBold from '../../assets/fonts/Montserrat-SemiBold.ttf';
 
 // Each weight is its own family, because Android ignores fontWeight on a font loaded at run time.
 export const FONT_FAMILIES = {
@@ -13,9 +14,9 @@ export const FONT_FAMILIES = {
 };
 
 export const FONT_ASSETS = {
-  [FONT_FAMILIES.medium]: Montserrat_500Medium,
-  [FONT_FAMILIES.semiBold]: Montserrat_600SemiBold,
-  [FONT_FAMILIES.bold]: Montserrat_700Bold,
+  [FONT_FAMILIES.medium]: montserratMedium,
+  [FONT_FAMILIES.semiBold]: montserratSemiBold,
+  [FONT_FAMILIES.bold]: montserratBold,
   [FONT_FAMILIES.code]: IBMPlexMono_500Medium,
   // The library would load this font after the first render, which shows blank icons.
   Ionicons: ioniconsFont,
