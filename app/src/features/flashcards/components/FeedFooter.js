@@ -20,7 +20,7 @@ export function FeedFooter({ sessionStore, onPrevious, onNext }) {
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.sm) }]}>
       <IconButton
         label="Previous"
-        icon="arrow-up"
+        icon="chevron-back"
         tone="neutral"
         size={36}
         disabled={isFirstCard}
@@ -33,7 +33,7 @@ export function FeedFooter({ sessionStore, onPrevious, onNext }) {
       )}
       <Chip
         label={isLastCard ? 'Finish' : 'Next'}
-        icon={isLastCard ? 'checkmark' : 'arrow-down'}
+        icon={isLastCard ? 'checkmark' : undefined}
         onPress={onNext}
       />
     </View>

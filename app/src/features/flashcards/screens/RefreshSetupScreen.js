@@ -4,7 +4,7 @@ import { Screen, ScreenHeader } from '../../../shared/components';
 import { SearchField } from '../components/SearchField';
 import { SearchResults } from '../components/SearchResults';
 import { SessionOptions } from '../components/SessionOptions';
-import { parseQuery } from '../utils/search';
+import { parseQuery } from '../utils/searchQuery';
 
 export function RefreshSetupScreen() {
   const [query, setQuery] = useState('');

@@ -1,10 +1,7 @@
+import { getStem } from './searchQuery';
+
 const EXCERPT_LENGTH = 160;
 const EXCERPT_CONTEXT_LENGTH = 24;
-
-/** Splits `query` into lowercase terms. The curly quotes of phone keyboards become straight. */
-export function parseQuery(query) {
-  return query.toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').match(/\S+/g) ?? [];
-}
 
 // A card body has only bold and inline code.
 function getPlainBody(card) {
@@ -29,9 +26,10 @@ export function createSearchEntry(card) {
 export function searchEntries(entries, terms) {
   if (terms.length === 0) return [];
 
+  const stems = terms.map(getStem);
   return entries
-    .filter(({ fullText }) => terms.every((term) => fullText.includes(term)))
-    .map((entry) => ({ card: entry.card, rank: getRank(entry, terms) }))
+    .filter(({ fullText }) => stems.every((stem) => fullText.includes(stem)))
+    .map((entry) => ({ card: entry.card, rank: getRank(entry, stems) }))
     .sort(
       (first, second) =>
         first.rank - second.rank || first.card.title.length - second.card.title.length,
@@ -53,7 +51,7 @@ function getRank({ title, heading }, terms) {
 export function getExcerpt(card, terms) {
   const body = getPlainBody(card);
   const heading = getHeading(card).toLowerCase();
-  const bodyTerm = terms.find((term) => !heading.includes(term));
+  const bodyTerm = terms.map(getStem).find((term) => !heading.includes(term));
   const matchIndex = bodyTerm ? body.toLowerCase().indexOf(bodyTerm) : 0;
   if (matchIndex <= EXCERPT_CONTEXT_LENGTH) return body.slice(0, EXCERPT_LENGTH);
 
@@ -65,7 +63,7 @@ export function getExcerpt(card, terms) {
 export function splitAtMatches(text, terms) {
   if (terms.length === 0) return [{ text, isMatch: false }];
 
-  const alternatives = [...terms]
+  const alternatives = [...terms, ...terms.map(getStem)]
     .sort((first, second) => second.length - first.length)
     .map((term) => term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, Card, Icon, Touchable } from '../../../shared/components';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
-import { getDayState, isDayDone } from '../utils/planDays';
+import { getDayState } from '../utils/planDays';
 
 const CELL_MARGIN = 2;
 const NUMBER_COLORS = { done: 'onPrimary', current: 'heading', open: 'textMuted' };
@@ -15,7 +15,7 @@ const NUMBER_COLORS = { done: 'onPrimary', current: 'heading', open: 'textMuted'
 export function PlanCard({ planDays, currentDay }) {
   const styles = useStyles();
   const title = `${planDays.length}-day plan`;
-  const summary = `${planDays.filter(isDayDone).length} of ${planDays.length} days done`;
+  const summary = `${planDays.filter((planDay) => planDay.isDone).length} of ${planDays.length} days done`;
 
   return (
     <Touchable

@@ -1,9 +1,5 @@
-export function isDayDone({ problems, solvedCount }) {
-  return solvedCount === problems.length;
-}
-
 /** Returns "done", "current" or "open" for `planDay`, given the number of the `currentDay`. */
 export function getDayState(planDay, currentDay) {
-  if (isDayDone(planDay)) return 'done';
+  if (planDay.isDone) return 'done';
   return planDay.day === currentDay ? 'current' : 'open';
 }

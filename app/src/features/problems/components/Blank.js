@@ -30,7 +30,7 @@ export function Blank({ blankId }) {
   const styles = useStyles();
   const { selectBlank } = useAttemptActions();
   const checkCount = useAttemptStore((state) => state.checkCount);
-  const { number, token, mark, appearance, isFocused, label } = useAttemptStore(
+  const { number, token, mark, appearance, isFocused, isReadOnly, label } = useAttemptStore(
     useShallow((state) => describeBlank(state.attempt, blankId)),
   );
   const viewRef = useKeepInView(isFocused);
@@ -41,6 +41,7 @@ export function Blank({ blankId }) {
     <Touchable
       ref={viewRef}
       aria-label={label}
+      disabled={isReadOnly}
       hitSlop={2}
       onPress={() => selectBlank(blankId)}
       style={styles.touchTarget}
@@ -94,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
-  token: { flexShrink: 1 },
+  token: { flexShrink: 1, minWidth: 0 },
   markBadge: {
     position: 'absolute',
     top: -7,

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { DayHeader } from './DayHeader';
 import { ProblemRow } from './ProblemRow';
 import { Button, EmptyState, useTabBarClearance } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks/useToday';
 import { GUTTER } from '../../../shared/styles';
 import { PROBLEMS } from '../services/problemCatalog';
 import { buildListItems } from '../utils/problemList';
@@ -14,9 +15,10 @@ import { buildListItems } from '../utils/problemList';
  */
 export function ProblemList({ ref, initialDay, progressById, difficulty, status, onClearFilters }) {
   const paddingBottom = useTabBarClearance();
+  const today = useToday();
   const items = useMemo(
-    () => buildListItems(PROBLEMS, progressById, { difficulty, status }),
-    [progressById, difficulty, status],
+    () => buildListItems(PROBLEMS, progressById, { difficulty, status }, today),
+    [progressById, difficulty, status, today],
   );
 
   const initialIndex = items.findIndex(

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { DifficultyTag } from './DifficultyTag';
 import { AppText, Icon, Touchable } from '../../../shared/components';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
-import { DIFFICULTY_LABELS, STATUS_LABELS } from '../utils/labels';
-import { getProblemRoute } from '../utils/routes';
+import { DIFFICULTY_LABELS, formatRowStatus } from '../utils/labels';
+import { getProblemRoute, getReviewRoute } from '../utils/routes';
 
 const STATUS_ICONS = {
   not_started: { name: 'ellipse-outline', color: 'textMuted' },
@@ -15,15 +15,23 @@ const STATUS_ICONS = {
 };
 
 /** One problem in the list. A day's rows join into one card through `isFirst` and `isLast`. */
-export const ProblemRow = memo(function ProblemRow({ problem, status, hasStar, isFirst, isLast }) {
+export const ProblemRow = memo(function ProblemRow({
+  problem,
+  status,
+  hasStar,
+  isDue,
+  isFirst,
+  isLast,
+}) {
   const styles = useStyles();
-  const statusLabel = hasStar ? 'Solved first try' : STATUS_LABELS[status];
+  const statusLabel = formatRowStatus({ status, hasStar, isDue });
+  const route = isDue ? getReviewRoute(problem.id) : getProblemRoute(problem.id);
 
   return (
     <View style={[styles.cardSection, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
       <Touchable
         aria-label={`${problem.title}, ${DIFFICULTY_LABELS[problem.difficulty]}, ${statusLabel}`}
-        onPress={() => router.navigate(getProblemRoute(problem.id))}
+        onPress={() => router.navigate(route)}
         style={[styles.row, !isFirst && styles.divider]}
       >
         <Icon size={24} {...STATUS_ICONS[status]} />

@@ -8,13 +8,16 @@ import { pluralizeNoun } from '../../../shared/utils/formatCount';
 import { PROBLEMS } from '../services/problemCatalog';
 import { useProgressStore } from '../stores/progressStore';
 import { formatReviewDate } from '../utils/labels';
-import { countSolved } from '../utils/plan';
+import { countSolved, getPlanDay } from '../utils/plan';
 import { isFirstTrySolve } from '../utils/round';
 
 /** How the last round at `problem` went, when it returns for review, and its complexity. */
 export function ResultSummary({ problem }) {
   const { round, review } = useProgressStore((state) => state.data[problem.id]);
   const solvedCount = useProgressStore((state) => countSolved(PROBLEMS, state.data));
+  const isDayDone = useProgressStore(
+    (state) => getPlanDay(PROBLEMS, state.data, problem.day).isDone,
+  );
   const today = useToday();
 
   return (
@@ -27,6 +30,10 @@ export function ResultSummary({ problem }) {
       />
       <View style={styles.tags}>
         {isFirstTrySolve(round) && <Tag label="First try" icon="star" tone="warning" />}
+        {round.isAssisted && <Tag label="With help" icon="bulb-outline" />}
+        {round.kind === 'first' && isDayDone && (
+          <Tag label={`Day ${problem.day} complete`} icon="trophy" tone="success" />
+        )}
         {review && <Tag label={formatReviewDate(review.dueDate, today)} icon="repeat" />}
       </View>
       <StatRow

@@ -1,4 +1,5 @@
 import { getBlankNumber, getBlankToken, getTargetBlankId } from './attempt';
+import { areAllBlanksCorrect } from './grading';
 
 /**
  * Returns what the screen shows for `blankId` in `attempt`. `appearance` is target, empty, filled
@@ -23,6 +24,7 @@ export function describeBlank(attempt, blankId) {
     mark,
     appearance: isTarget ? 'target' : (mark ?? fillState),
     isFocused: attempt.focusedBlankId === blankId,
+    isReadOnly: areAllBlanksCorrect(attempt.blanks, attempt.marks),
     label: labelParts.filter(Boolean).join(', '),
   };
 }

@@ -11,6 +11,11 @@ export const STATUS_LABELS = {
   solved: 'Solved',
 };
 
+export function formatRowStatus({ status, hasStar, isDue }) {
+  if (isDue) return 'Solved · review due';
+  return hasStar ? 'Solved first try' : STATUS_LABELS[status];
+}
+
 /** Returns `topic` with a capital first letter. */
 export function formatTopic(topic) {
   return topic[0].toUpperCase() + topic.slice(1);

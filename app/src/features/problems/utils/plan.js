@@ -6,15 +6,17 @@ export function countSolved(problems, progressById) {
   return problems.filter((problem) => getStatus(progressById, problem.id) === 'solved').length;
 }
 
-/** Returns `{ day, topic, problems, solvedCount }` for each day of the plan, in order. */
+/** Returns `{ day, topic, problems, solvedCount, isDone }` for the day numbered `day`. */
+export function getPlanDay(problems, progressById, day) {
+  const dayProblems = problems.filter((problem) => problem.day === day);
+  const solvedCount = countSolved(dayProblems, progressById);
+  const isDone = solvedCount === dayProblems.length;
+  return { day, topic: dayProblems[0].topic, problems: dayProblems, solvedCount, isDone };
+}
+
 export function getPlanDays(problems, progressById) {
   const dayNumbers = [...new Set(problems.map((problem) => problem.day))];
-
-  return dayNumbers.map((day) => {
-    const dayProblems = problems.filter((problem) => problem.day === day);
-    const solvedCount = countSolved(dayProblems, progressById);
-    return { day, topic: dayProblems[0].topic, problems: dayProblems, solvedCount };
-  });
+  return dayNumbers.map((day) => getPlanDay(problems, progressById, day));
 }
 
 /**

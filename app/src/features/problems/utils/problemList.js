@@ -1,10 +1,11 @@
 import { getPlanDays, getStatus } from './plan';
+import { isReviewDue } from './reviewSchedule';
 
 /**
  * Returns the flat items of the Problems list: a header for each day that has a problem matching
  * `filters`, followed by a row for each such problem.
  */
-export function buildListItems(problems, progressById, filters) {
+export function buildListItems(problems, progressById, filters, today) {
   return getPlanDays(problems, progressById).flatMap((planDay) => {
     const rows = planDay.problems
       .filter((problem) => matchesFilters(problem, getStatus(progressById, problem.id), filters))
@@ -15,6 +16,7 @@ export function buildListItems(problems, progressById, filters) {
           problem,
           status: getStatus(progressById, problem.id),
           hasStar: progressById[problem.id]?.hasStar ?? false,
+          isDue: isReviewDue(progressById[problem.id], today),
           isFirst: index === 0,
           isLast: index === matches.length - 1,
         },

@@ -6,8 +6,8 @@ export function describeStep({ kind, result }) {
     const text = result === undefined ? 'This line ended the call' : 'This line returned';
     return { icon: 'return-up-back', text };
   }
-  const text = result === undefined ? 'This line just ran' : 'This condition was';
-  return { icon: 'checkmark', text };
+  if (result === undefined) return { icon: 'checkmark', text: 'This line just ran' };
+  return { icon: 'git-branch-outline', text: 'This condition was' };
 }
 
 /** Returns `call` with its named arguments, such as `swap(i = 1, j = 2)`. */

@@ -8,7 +8,7 @@ import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, RADIUS, SPACING, TYPOGRAPHY } from '../../../shared/styles';
 import { AdOffer, useRewardedAd } from '../../wallet';
 import { setDraft, useDraft } from '../stores/draftStore';
-import { getQuestionLength, isValidQuestion, MAX_QUESTION_LENGTH } from '../utils/conversation';
+import { getQuestionLength, isValidQuestion, MAX_QUESTION_LENGTH } from '../utils/question';
 
 const STATUS_CAPTIONS = {
   ready: { text: 'Each question uses 1 hint', color: 'textMuted' },

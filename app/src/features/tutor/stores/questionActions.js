@@ -7,9 +7,9 @@ import {
   getContextKey,
   getHistory,
   getMessages,
-  isValidQuestion,
   replaceMessage,
 } from '../utils/conversation';
+import { isValidQuestion } from '../utils/question';
 
 function createMessage({ contextType, contextId }, fields) {
   const createdAt = new Date().toISOString();

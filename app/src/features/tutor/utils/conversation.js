@@ -1,21 +1,9 @@
-export const MAX_QUESTION_LENGTH = 500;
-
 const MAX_HISTORY_LENGTH = 6;
 const PAGE_SIZE = 50;
 
 /** Returns the key of the card or problem that a conversation or a request is about. */
 export function getContextKey({ contextType, contextId }) {
   return `${contextType}:${contextId}`;
-}
-
-/** Returns the length of `question` as the proxy counts it: UTF-16 code units after trimming. */
-export function getQuestionLength(question) {
-  return question.trim().length;
-}
-
-export function isValidQuestion(question) {
-  const length = getQuestionLength(question);
-  return length > 0 && length <= MAX_QUESTION_LENGTH;
 }
 
 /** Returns the last delivered `messages` before the one with `messageId`, as `{ role, text }`. */

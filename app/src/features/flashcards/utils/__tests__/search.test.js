@@ -1,11 +1,6 @@
 import { searchCards } from '../../services/cardCatalog';
-import {
-  createSearchEntry,
-  getExcerpt,
-  parseQuery,
-  searchEntries,
-  splitAtMatches,
-} from '../search';
+import { createSearchEntry, getExcerpt, searchEntries, splitAtMatches } from '../search';
+import { parseQuery } from '../searchQuery';
 
 function searchTitles(query) {
   return searchCards(parseQuery(query)).map((card) => card.title);
@@ -27,6 +22,11 @@ describe('searching the bundled cards', () => {
     ['hash map', 'How HashMap stores and finds a key'],
     ['hashmap', 'How HashMap stores and finds a key'],
     ['component bean', '@Component vs @Bean'],
+    ['garbage collection', 'How the garbage collector finds unreachable objects'],
+    ['deadlocks', 'Deadlock and how to prevent it'],
+    ['what is a bean?', 'Bean scopes'],
+    ['difference between hashmap and hashtable', 'HashMap vs Hashtable'],
+    ['? extends', '? extends T vs ? super T'],
     ['==', '== vs equals()'],
     ['equals(', '== vs equals()'],
   ])('lists for "%s" the card "%s" among the first five', (query, expectedTitle) => {

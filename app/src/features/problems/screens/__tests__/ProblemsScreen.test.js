@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../../../../test/support/actions';
 import { getProblem } from '../../../../../../test/support/content';
+import { reopenAppAt } from '../../../../../../test/support/device';
 import { renderApp } from '../../../../../../test/support/renderApp';
 import { createSolvedProgress } from '../../../../../../test/support/storedData';
 
@@ -50,4 +51,11 @@ it('restores the list with "Clear filters" when nothing matches', async () => {
   await pressButton('Clear filters');
 
   expect(getRowLabels()).toContain('Maximum Subarray, Medium, Not started');
+});
+
+it('opens a problem that is due as a review', async () => {
+  await reopenAppAt('2099-01-01T09:00:00');
+  await pressButton('Sort Colors, Medium, Solved · review due');
+
+  expect(screen.getByLabelText(/^Blank 1 of \d, empty/)).toBeOnTheScreen();
 });

@@ -47,6 +47,13 @@ describe('after a first-try solve', () => {
     expect(screen.getAllByLabelText(/^Blank .*, correct$/)).toHaveLength(4);
   });
 
+  it('keeps the finished code when a blank is tapped', async () => {
+    await pressButton('Close');
+    await pressButton(/^Blank 1/);
+
+    expect(screen.getAllByLabelText(/^Blank .*, correct$/)).toHaveLength(4);
+  });
+
   it('shows the finished code after a relaunch', async () => {
     await relaunchApp({ route: ROUTE });
 
@@ -100,6 +107,14 @@ it('stays open when a double tap on Check lands on "Next problem"', async () => 
   await pressButton('Next problem');
 
   expect(screen.getByText('Solved!')).toBeOnTheScreen();
+});
+
+it('says when a solve completes its day', async () => {
+  const progress = createSolvedProgressById(PROBLEMS.slice(0, 2));
+  await renderApp({ route: '/problem/sort-colors', storedData: { progress } });
+  await solveProblem('sort-colors');
+
+  expect(screen.getByText('Day 1 complete')).toBeOnTheScreen();
 });
 
 it('leads to the completion state after the last problem', async () => {
