@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../shared/components';
@@ -5,8 +6,16 @@ import { GUTTER, SPACING } from '../../../shared/styles';
 
 /**
  * One chip for each entry of `labelByValue`, after a chip labelled `emptyLabel` whose value is null.
+ * A tap calls `onChange({ [filterName]: value })`.
  */
-export function FilterChips({ label, emptyLabel, labelByValue, selectedValue, onChange }) {
+export const FilterChips = memo(function FilterChips({
+  filterName,
+  label,
+  emptyLabel,
+  labelByValue,
+  selectedValue,
+  onChange,
+}) {
   const options = [[null, emptyLabel], ...Object.entries(labelByValue)];
 
   return (
@@ -25,12 +34,12 @@ export function FilterChips({ label, emptyLabel, labelByValue, selectedValue, on
           aria-checked={value === selectedValue}
           label={optionLabel}
           variant={value === selectedValue ? 'selected' : 'outlined'}
-          onPress={() => onChange(value)}
+          onPress={() => onChange({ [filterName]: value })}
         />
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },

@@ -9,6 +9,9 @@ import { GUTTER } from '../../../shared/styles';
 import { PROBLEMS } from '../services/problemCatalog';
 import { buildListItems } from '../utils/problemList';
 
+// Half of the default, because a filter change re-renders every mounted row.
+const DRAW_DISTANCE = 125;
+
 /**
  * The problems that match `difficulty` and `status`, grouped by day and opened at `initialDay`. A
  * null filter matches all.
@@ -42,6 +45,7 @@ export function ProblemList({ ref, initialDay, progressById, difficulty, status,
     <FlashList
       ref={ref}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      drawDistance={DRAW_DISTANCE}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

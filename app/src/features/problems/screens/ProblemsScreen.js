@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { AppText, Screen, TabHeader } from '../../../shared/components';
 import { FilterChips } from '../components/FilterChips';
@@ -19,10 +19,10 @@ export function ProblemsScreen() {
 
   useScrollToTop(listRef);
 
-  function applyFilters(changes) {
-    setFilters({ difficulty, status, ...changes });
+  const applyFilters = useCallback((changes) => {
+    setFilters((filters) => ({ ...filters, ...changes }));
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  }, []);
 
   return (
     <Screen>
@@ -36,14 +36,16 @@ export function ProblemsScreen() {
         emptyLabel="All"
         labelByValue={DIFFICULTY_LABELS}
         selectedValue={difficulty}
-        onChange={(value) => applyFilters({ difficulty: value })}
+        filterName="difficulty"
+        onChange={applyFilters}
       />
       <FilterChips
         label="Status"
         emptyLabel="Any"
         labelByValue={STATUS_LABELS}
         selectedValue={status}
-        onChange={(value) => applyFilters({ status: value })}
+        filterName="status"
+        onChange={applyFilters}
       />
       <ProblemList
         key={day}
