@@ -28,7 +28,8 @@ const TEST_DIRECTORIES = {
 
 export default {
   maxWorkers: 2,
-  testTimeout: 120_000,
+  // With an empty cache, the first test of a worker also compiles the app.
+  testTimeout: 300_000,
   projects: Object.entries(TEST_DIRECTORIES).map(([platform, directories]) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -28,9 +28,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 
 require('./mockDateTimePicker');
 
-// The router's test library mocks Reanimated, which breaks the carousel.
+// The router's test library installs Reanimated's mock, which breaks the carousel.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 require('expo-router/testing-library');
-jest.dontMock('react-native-reanimated');
 require('react-native-reanimated').setUpTests();
 
 beforeEach(async () => {
