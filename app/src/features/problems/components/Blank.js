@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { AppText, Icon, Touchable, useKeepInView } from '../../../shared/components';
 import { usePalette } from '../../../shared/context/PaletteContext';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
 import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
 import { useBlankAnimation } from '../hooks/useBlankAnimation';
@@ -28,6 +29,7 @@ const MARK_ICONS = {
 export function Blank({ blankId }) {
   const { colors } = usePalette();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { selectBlank } = useAttemptActions();
   const checkCount = useAttemptStore((state) => state.checkCount);
   const { number, token, mark, appearance, isFocused, isReadOnly, label } = useAttemptStore(
@@ -52,7 +54,11 @@ export function Blank({ blankId }) {
             {number}
           </AppText>
         </View>
-        <AppText variant="code" color="codeText" style={styles.token}>
+        <AppText
+          variant={isNarrowScreen ? 'codeSmall' : 'code'}
+          color="codeText"
+          style={styles.token}
+        >
           {token}
         </AppText>
         {mark && (
