@@ -257,7 +257,7 @@ cards:
         // 2
       output: |
         2
-    source: "JDK 25 source: String.coder; Javadoc: java.lang.String.length; java(1): -XX:-CompactStrings; What's New in Oracle JDK 9: JEP 254 (excerpt of a copy)"
+    source: 'JDK 25 source: String.coder; Javadoc: java.lang.String.length; java(1): -XX:-CompactStrings; JDK 9 release note: JEP 254, Compact Strings'
 
   - id: double-vs-bigdecimal
     title: double vs BigDecimal

@@ -79,7 +79,7 @@ cards:
         System.out.println(size); // 4
       output: |
         4
-    source: 'JDK 25 Javadoc: java.lang.reflect package summary, Method.invoke, AccessibleObject.setAccessible; java(1): --add-opens, --illegal-access'
+    source: 'JDK 25 Javadoc: java.lang.reflect package summary, Method.invoke, AccessibleObject.setAccessible; java(1): --add-opens, --illegal-access; JDK 16 release note: JEP 396, Strongly Encapsulate JDK Internals by Default'
 
   - id: reference-strengths
     title: Strong vs soft vs weak vs phantom references
@@ -170,7 +170,7 @@ cards:
       For a hang, deadlock or CPU spike, run `jcmd <pid> Thread.print` a few times and compare the stacks. To include all virtual threads, use `Thread.dump_to_file` (Java 21).
 
       For a leak, use `GC.heap_dump` with a file name. Be careful in production: it pauses the application, and the file contains any passwords or customer data in the heap.
-    source: 'JDK 25 jcmd(1): Thread.print, Thread.dump_to_file, GC.heap_dump; JDK 25 Javadoc: HotSpotDiagnosticMXBean.dumpThreads (@since)'
+    source: 'JDK 25 jcmd(1): Thread.print, Thread.dump_to_file, GC.heap_dump; JDK 25 Javadoc: HotSpotDiagnosticMXBean.dumpThreads (@since); source: jdk.internal.vm.ThreadContainers; OpenJDK pull request: Change jdk.trackAllThreads to default to true'
 
   - id: metaspace-vs-permgen
     title: Metaspace vs PermGen

@@ -25,7 +25,7 @@ cards:
     title: Sealed types
     kind: concept
     body: |-
-      A sealed type (Java 17) lists exactly which types may extend it. Each subtype must be `final`, `sealed` or `non-sealed`; records are final already.
+      A sealed type (Java 17) lists exactly which types may extend it. Each of them must be `final`, `sealed` or `non-sealed`; records are final already.
 
       The payoff is **exhaustiveness**. From Java 21, a switch over all the subtypes needs no `default`. Leave it out, and adding a subtype flags every switch that misses it.
     snippet:
@@ -142,12 +142,12 @@ cards:
     title: Carrier threads and pinning
     kind: internals
     body: |-
-      A virtual thread runs on a platform thread called its **carrier** and releases it while blocked. A **pinned** thread can't, so its carrier blocks too.
+      A virtual thread runs on a platform thread, its **carrier**, and usually frees it while blocked. A **pinned** thread can't, so its carrier blocks too.
 
       By default there's about one carrier per processor, and a few pinned threads can stall the rest.
 
       In Java 21, blocking inside `synchronized` pins, hence the advice to use `ReentrantLock`. Java 24 fixed that. A native frame on the stack still pins; look for `jdk.VirtualThreadPinned` events in Flight Recorder.
-    source: 'JDK 25 Javadoc: java.lang.Thread (Virtual threads); source: jdk.internal.vm.Continuation.Pinned; lib/jfr/default.jfc; JEP 491 implementation review (excerpt); JDK-8338813; dev.java: Virtual Threads (Java 21)'
+    source: 'JDK 25 Javadoc: java.lang.Thread (Virtual threads); source: jdk.internal.vm.Continuation.Pinned, jdk.internal.misc.Blocker, java.io.FileDescriptor.sync; lib/jfr/default.jfc; JEP 491 implementation review (excerpt); JDK-8338813; dev.java: Virtual Threads (Java 21)'
 
   - id: record-patterns
     title: Record patterns

@@ -271,4 +271,4 @@ cards:
       **Single responsibility**: a class has one reason to change. **Open/closed**: add behavior without editing working code. **Liskov substitution**: a subtype honors its parent's contract. **Interface segregation**: clients don't depend on methods they never use. **Dependency inversion**: business logic and low-level details both depend on abstractions.
 
       Have an example ready. A mutable `Square` extending `Rectangle` violates Liskov, since setting its width also changes its height.
-    source: 'Brief Statement of SOLID Principles, nahidsaikat.com/posts/solid-principle-statements (secondary source)'
+    source: 'Robert C. Martin, The Clean Code Blog: Solid Relevance (2020-10-18); The Single Responsibility Principle (2014-05-08)'

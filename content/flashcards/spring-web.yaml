@@ -161,7 +161,7 @@ cards:
         // With issuer-uri configured
         http.oauth2ResourceServer(server ->
             server.jwt(withDefaults()));
-    source: 'Spring Security 7.2.1 reference: OAuth 2.0 Resource Server JWT, OAuth 2.0 Resource Server Opaque Token'
+    source: 'Spring Security 7.2.1 reference: OAuth 2.0 Resource Server JWT, OAuth 2.0 Resource Server Opaque Token; RFC 7009: section 3, Implementation Note'
 
   - id: filter-vs-interceptor
     title: Filter vs interceptor
@@ -224,7 +224,7 @@ cards:
       Of the three, only PUT is idempotent by definition: sending it twice has the same effect as once. A patch that sets a name repeats safely, but one that appends an item doesn't.
 
       Spring enforces none of this. A retried POST can create two orders unless you deduplicate it, say with an idempotency key.
-    source: 'RFC 9110: Idempotent Methods, POST, PUT; RFC 5789: The PATCH Method'
+    source: 'RFC 9110: Idempotent Methods, POST, PUT; RFC 5789: The PATCH Method; draft-ietf-httpapi-idempotency-key-header-02 (work in progress): sections 1 and 2'
 
   - id: cors-vs-csrf
     title: CORS vs CSRF
