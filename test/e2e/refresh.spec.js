@@ -26,6 +26,8 @@ test('finishes a session with touch swipes while offline', async ({ page, contex
 test('opens a card from the results of a typed query', async ({ page }) => {
   await openApp(page, { route: '/refresh' });
   await page.getByRole('searchbox').pressSequentially('component bean');
+  // The last term is highlighted only in the final results, which no longer reorder.
+  await page.getByText('Bean', { exact: true }).first().waitFor();
   await tapButton(page, '@Component vs @Bean, Spring Core');
 
   await expect(getCurrentCard(page).getByRole('heading')).toHaveText('@Component vs @Bean');

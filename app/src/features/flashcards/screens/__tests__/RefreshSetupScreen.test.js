@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../../../../test/support/actions';
+import { getButton, pressButton, pressControl } from '../../../../../../test/support/actions';
 import {
   pressTricky,
   startRefreshSession,
@@ -67,6 +67,16 @@ describe('search', () => {
     await typeQuery('@bean');
 
     expect(screen.getAllByText('@Bean')[0]).toHaveStyle({ backgroundColor: '#FDEFD9' });
+  });
+
+  it('opens the touched result when the results reorder during the press', async () => {
+    await typeQuery('component');
+    const touchedResult = getButton('@Component vs @Bean, Spring Core');
+    await typeQuery('component bean');
+
+    fireEvent.press(touchedResult);
+
+    expect(screen).toHavePathname('/card/component-vs-bean');
   });
 
   it('says when no card matches', async () => {
