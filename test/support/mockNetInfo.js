@@ -1,23 +1,17 @@
-import { useSyncExternalStore } from 'react';
-
-// The library's own mock cannot change the connection while a screen is mounted.
+// The library's own mock never calls a listener.
 const listeners = new Set();
 let netInfoState = { isConnected: true };
 
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 export const configure = jest.fn();
 
-export function useNetInfo() {
-  return useSyncExternalStore(subscribe, () => netInfoState);
+export function addEventListener(listener) {
+  listeners.add(listener);
+  listener(netInfoState);
 }
 
 export function setNetInfoState(nextState) {
   netInfoState = nextState;
-  listeners.forEach((listener) => listener());
+  listeners.forEach((listener) => listener(netInfoState));
 }
 
 export function resetNetInfo() {
