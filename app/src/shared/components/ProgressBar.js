@@ -4,10 +4,31 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { createThemedStyles, RADIUS } from '../styles';
 
 /** A bar that animates to `value` out of `max`. `label` names it for screen readers. */
-export function ProgressBar({ label, value, max, style }) {
+export function ProgressBar({ value, max, ...trackProps }) {
   const styles = useStyles();
   const percentage = useDerivedValue(() => withTiming((value / max) * 100));
   const fillStyle = useAnimatedStyle(() => ({ width: `${percentage.get()}%` }));
+
+  return (
+    <Track value={value} max={max} {...trackProps}>
+      <Animated.View style={[styles.fill, fillStyle]} />
+    </Track>
+  );
+}
+
+/** A `ProgressBar` for a recycled list row, which would animate from another row's `value`. */
+export function StaticProgressBar({ value, max, ...trackProps }) {
+  const styles = useStyles();
+
+  return (
+    <Track value={value} max={max} {...trackProps}>
+      <View style={[styles.fill, { width: `${(value / max) * 100}%` }]} />
+    </Track>
+  );
+}
+
+function Track({ label, value, max, style, children }) {
+  const styles = useStyles();
 
   return (
     <View
@@ -19,7 +40,7 @@ export function ProgressBar({ label, value, max, style }) {
       aria-valuenow={value}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      {children}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Markdown } from './Markdown';
 export { NotFoundScreen } from './NotFoundScreen';
-export { ProgressBar } from './ProgressBar';
+export { ProgressBar, StaticProgressBar } from './ProgressBar';
 export { RaisedPressable } from './RaisedPressable';
 export { RenderErrorScreen } from './RenderErrorScreen';
 export { ResultHeader } from './ResultHeader';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ProgressBar } from '../../../shared/components';
+import { AppText, StaticProgressBar } from '../../../shared/components';
 import { SPACING } from '../../../shared/styles';
 import { formatTopic } from '../utils/labels';
 
@@ -12,7 +12,7 @@ export const DayHeader = memo(function DayHeader({ day, topic, solvedCount, prob
         <AppText variant="eyebrow">Day {day}</AppText>
         <AppText variant="heading">{formatTopic(topic)}</AppText>
       </View>
-      <ProgressBar
+      <StaticProgressBar
         label={`Day ${day} progress`}
         value={solvedCount}
         max={problemCount}
