@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CodePanel } from './CodePanel';
@@ -6,9 +7,13 @@ import { FinalStepStatus, StepStatus } from './StepStatus';
 import { ValuesPanel } from './ValuesPanel';
 import { GUTTER, SPACING } from '../../../shared/styles';
 import { usePlayback } from '../hooks/usePlayback';
+import { getTrace } from '../services/traceCatalog';
+import { getSolutionCode } from '../utils/solutionCode';
 
-/** Steps through the decoded `trace` of `code`. */
-export function TracePlayer({ code, trace }) {
+/** Steps through the recorded run of the solution of `problem`. */
+export function TracePlayer({ problem }) {
+  const trace = useMemo(() => getTrace(problem.id), [problem]);
+  const code = getSolutionCode(problem);
   const stepCount = trace.steps.length;
   const { stepIndex, isPlaying, actions } = usePlayback(stepCount);
   const step = trace.steps[stepIndex];

@@ -12,6 +12,9 @@ import { loadPreviousPage } from '../stores/conversationStore';
 // New messages scroll into view while the end is within half a viewport.
 const SCROLL_ANCHORING = { autoscrollToBottomThreshold: 0.5 };
 
+// Half of the default, because FlashList mounts every message in this range in one task.
+const DRAW_DISTANCE = 125;
+
 /** The loaded `messages` of `contextKey`. It opens at the last, and loads earlier ones on scroll. */
 export function MessageList({ ref, contextKey, messages, canRetry, onRetry }) {
   const [initialScrollIndex] = useState(messages.length - 1);
@@ -40,6 +43,7 @@ export function MessageList({ ref, contextKey, messages, canRetry, onRetry }) {
     <FlashList
       ref={ref}
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       data={messages}
       renderItem={renderMessage}
       keyExtractor={(message) => message.id}
