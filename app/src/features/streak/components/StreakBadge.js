@@ -2,23 +2,34 @@ import { Chip } from '../../../shared/components';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { showToast } from '../../../shared/services/toast';
 import { formatCount } from '../../../shared/utils/formatCount';
-import { useStreakLength } from '../stores/streakStore';
+import { useStreak } from '../stores/streakStore';
 
-const EXPLANATION = 'Solve a problem or finish a Refresh session each day to keep your streak.';
+const COUNTED_APPEARANCE = {
+  icon: 'flame',
+  iconColor: 'flame',
+  message: 'You’re done for today. Practice again tomorrow to keep your streak.',
+};
 
-/** Shows the streak once it has begun. A tap explains how to keep it. */
+const UNCOUNTED_APPEARANCE = {
+  icon: 'flame-outline',
+  iconColor: 'textMuted',
+  message: 'Solve a problem or finish a Refresh session today to keep your streak.',
+};
+
+/** Shows the streak once it has begun, and whether today counts yet. A tap explains that state. */
 export function StreakBadge() {
-  const dayCount = useStreakLength();
+  const { dayCount, isTodayCounted } = useStreak();
   const isNarrowScreen = useIsNarrowScreen();
   if (dayCount === 0) return null;
 
+  const { icon, iconColor, message } = isTodayCounted ? COUNTED_APPEARANCE : UNCOUNTED_APPEARANCE;
   return (
     <Chip
-      icon="flame"
-      iconColor="flame"
+      icon={icon}
+      iconColor={iconColor}
       label={isNarrowScreen ? String(dayCount) : formatCount(dayCount, 'day')}
       aria-label={`${dayCount}-day streak`}
-      onPress={() => showToast(EXPLANATION, 'flame-outline')}
+      onPress={() => showToast(message, icon)}
     />
   );
 }

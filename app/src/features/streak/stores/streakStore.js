@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { useToday } from '../../../shared/hooks/useToday';
 import { createPersistedStore } from '../../../shared/stores/createPersistedStore';
 import { getToday } from '../../../shared/utils/localDate';
-import { EMPTY_STREAK, extendStreak, getStreakLength } from '../utils/streak';
+import { EMPTY_STREAK, extendStreak, getStreakLength, isDayCounted } from '../utils/streak';
 
 const useStreakStore = createPersistedStore({
   key: 'streak',
@@ -21,7 +21,9 @@ export function recordPracticeDay() {
   useStreakStore.getState().updateData((streak) => extendStreak(streak, getToday()));
 }
 
-export function useStreakLength() {
+/** Returns `{ dayCount, isTodayCounted }` of the current streak. */
+export function useStreak() {
   const today = useToday();
-  return useStreakStore((state) => getStreakLength(state.data, today));
+  const streak = useStreakStore((state) => state.data);
+  return { dayCount: getStreakLength(streak, today), isTodayCounted: isDayCounted(streak, today) };
 }

@@ -8,11 +8,15 @@ export function getStreakLength({ dayCount, lastActiveDate }, today) {
   return isUnbroken ? dayCount : 0;
 }
 
+/** Returns true when `streak` already includes the local date `today`. */
+export function isDayCounted({ lastActiveDate }, today) {
+  // Travelling west can put the last active date one day ahead.
+  return [today, addLocalDays(today, 1)].includes(lastActiveDate);
+}
+
 /** Returns `streak` after a solve or a finished Refresh session on the local date `today`. */
 export function extendStreak(streak, today) {
-  // Travelling west can put the last active date one day ahead; that day is already counted.
-  const countedDates = [today, addLocalDays(today, 1)];
-  if (countedDates.includes(streak.lastActiveDate)) return streak;
+  if (isDayCounted(streak, today)) return streak;
   if (streak.lastActiveDate > today) return { ...streak, lastActiveDate: today };
 
   return { dayCount: getStreakLength(streak, today) + 1, lastActiveDate: today };

@@ -45,6 +45,16 @@ describe('after a first-try solve on January 11', () => {
     expect(screen.getByLabelText('1-day streak')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['2027-01-11T20:00:00', /^You’re done for today/],
+    ['2027-01-12T08:00:00', /today to keep your streak/],
+  ])('says at %s whether the streak still needs practice', async (dateTime, expectedMessage) => {
+    await reopenAppAt(dateTime);
+    await pressButton('1-day streak');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('ends the streak after a missed day', async () => {
     await reopenAppAt('2027-01-13T08:00:00');
 
