@@ -13,6 +13,7 @@ export function ReminderTimeRow() {
   const styles = useStyles();
   const { reminders, TimePicker } = useServices();
   const reminderTime = useSetting('reminderTime');
+  const isReminderEnabled = useSetting('reminderEnabled');
   const is24Hour = useIs24HourClock();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const timeLabel = formatTimeOfDay(reminderTime, { is24Hour });
@@ -32,6 +33,7 @@ export function ReminderTimeRow() {
         <ListRow
           leading={<IconCircle icon="time-outline" />}
           title="Time"
+          subtitle={isReminderEnabled ? 'Every day' : 'Reminder is off'}
           trailing={
             <AppText variant="captionStrong" style={styles.time}>
               {timeLabel}

@@ -98,6 +98,12 @@ describe('the time', () => {
     expect(reminders.scheduledTime).toBeNull();
   });
 
+  it('says that a new time leaves the reminder off', async () => {
+    await confirmReminderTime('20:15');
+
+    expect(screen.getByText('Reminder is off')).toBeOnTheScreen();
+  });
+
   it('is unchanged when the picker is cancelled', async () => {
     await cancelReminderTime('20:15');
 
