@@ -14,9 +14,10 @@ import { getExcerpt } from '../utils/search';
 const ICON_SIZE = 18;
 const TITLE_RESERVED_WIDTH = 2 * (GUTTER + SPACING.lg) + SPACING.sm + ICON_SIZE;
 
-/** A preview of `card` that opens it, with `terms` highlighted. */
+/** A preview of `card` that opens it. A search result highlights `terms` and names its topic. */
 export const CardListItem = memo(function CardListItem({ card, terms = [] }) {
   const isTricky = useIsCardTricky(card.id);
+  const kindLabel = KIND_LABELS[card.kind];
 
   function openCard() {
     Keyboard.dismiss();
@@ -32,7 +33,7 @@ export const CardListItem = memo(function CardListItem({ card, terms = [] }) {
       <Card style={styles.card}>
         <View style={styles.text}>
           <HighlightedText
-            text={`${card.topic} · ${KIND_LABELS[card.kind]}`}
+            text={terms.length > 0 ? `${card.topic} · ${kindLabel}` : kindLabel}
             terms={terms}
             variant="eyebrow"
           />

@@ -25,5 +25,5 @@ export function CardScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  content: { flex: 1, justifyContent: 'center' },
 });
