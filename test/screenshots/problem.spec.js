@@ -1,7 +1,7 @@
 import { openApp, solveProblem, tapButton, tapTokens } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
-import { getAnswers, getProblem, LONGEST_PROBLEM } from '../support/content.js';
+import { getAnswers, getProblem, LONGEST_PROBLEM, PROBLEMS } from '../support/content.js';
 import { createSolvedProgressById } from '../support/storedData.js';
 
 const TWO_SUM = getProblem('two-sum');
@@ -51,6 +51,13 @@ test('review', async ({ page }) => {
 
   await solveProblem(page, 'two-sum');
   await captureScreen(page, 'problem-first-try');
+});
+
+test('a solve with help that completes its day', async ({ page }) => {
+  const round = { kind: 'first', checkCount: 3, isAssisted: true, isFinished: true };
+  const progress = createSolvedProgressById(PROBLEMS.slice(0, 3), { round });
+  await openApp(page, { route: '/problem/sort-colors/result', storedData: { progress } });
+  await captureScreen(page, 'problem-day-complete');
 });
 
 test('the longest problem', async ({ page }) => {

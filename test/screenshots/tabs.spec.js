@@ -5,13 +5,17 @@ import { getAnswers, PROBLEMS } from '../support/content.js';
 import { CARDS, createTrickyReviews } from '../support/flashcards.js';
 import { createSolvedProgressById } from '../support/storedData.js';
 
+const DUE_REVIEW = { firstTryCount: 1, dueDate: '2027-01-11' };
+
 test('Home on a fresh install', { tag: '@tablet' }, async ({ page }) => {
   await openApp(page);
   await captureScreen(page, 'home-fresh');
 });
 
 test('Home in progress', async ({ page }) => {
-  await openApp(page, { storedData: { progress: createSolvedProgressById(PROBLEMS.slice(0, 4)) } });
+  const progress = createSolvedProgressById(PROBLEMS.slice(0, 4));
+  const streak = { dayCount: 1, lastActiveDate: '2027-01-10' };
+  await openApp(page, { storedData: { progress, streak } });
   await tapButton(page, 'Continue');
   await tapTokens(page, getAnswers(PROBLEMS[4].id).slice(0, 2));
   await tapButton(page, 'Back');
@@ -19,10 +23,9 @@ test('Home in progress', async ({ page }) => {
 });
 
 test('Home with reviews due', async ({ page }) => {
-  const review = { firstTryCount: 1, dueDate: '2027-01-11' };
   const progress = {
     ...createSolvedProgressById(PROBLEMS.slice(0, 23)),
-    ...createSolvedProgressById(PROBLEMS.slice(0, 2), { review }),
+    ...createSolvedProgressById(PROBLEMS.slice(0, 2), { review: DUE_REVIEW }),
   };
   const streak = { dayCount: 6, lastActiveDate: '2027-01-11' };
   const cardReviews = createTrickyReviews(CARDS.slice(0, 3));
@@ -39,6 +42,7 @@ test('Problems', { tag: '@tablet' }, async ({ page }) => {
   const progress = {
     ...createSolvedProgressById(PROBLEMS.slice(0, 4)),
     ...createSolvedProgressById(PROBLEMS.slice(1, 2), { hasStar: true }),
+    ...createSolvedProgressById(PROBLEMS.slice(2, 3), { review: DUE_REVIEW }),
     ...createSolvedProgressById(PROBLEMS.slice(4, 5), { status: 'in_progress' }),
   };
   await openApp(page, { route: '/problems', storedData: { progress } });

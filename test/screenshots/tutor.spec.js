@@ -3,6 +3,7 @@ import { getButton, openApp, tapButton, tapTokens } from '../support/browser/act
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { routeProxyRequests, test } from '../support/browser/fixtures.js';
 import { submitQuestion, typeQuestion } from '../support/browser/tutorActions.js';
+import { LONGEST_PROBLEM } from '../support/content.js';
 import { LOOPBACK_HOST } from '../support/loopbackServer.js';
 import { createHints, createStoredConversation, createWallet } from '../support/tutorData.js';
 
@@ -37,6 +38,14 @@ test.describe('with the scripted tutor', () => {
       await tapButton(page, /· 1 hint$/);
       await captureScreen(page, `hint-level-${level}`);
     }
+  });
+
+  test('level 4 of the longest problem', async ({ page }) => {
+    const storedData = { hints: createHints(LONGEST_PROBLEM.id, 3) };
+    await openApp(page, { route: `/problem/${LONGEST_PROBLEM.id}`, storedData });
+    await tapButton(page, 'Get hint');
+    await tapButton(page, 'Get guided code · 1 hint');
+    await captureScreen(page, 'hint-level-4-long');
   });
 
   test('a chat from empty to a reply with code', { tag: '@tablet' }, async ({ page }) => {

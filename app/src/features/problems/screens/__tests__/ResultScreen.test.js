@@ -90,14 +90,23 @@ it('does not call a solve first-try when a wrong check preceded a relaunch', asy
   expect(screen.getByText('Review tomorrow')).toBeOnTheScreen();
 });
 
-it('does not call a solve first-try when the chat was opened', async () => {
-  await renderApp({ route: ROUTE });
-  await pressSheetButton('Get hint');
-  await pressSheetButton('Ask AI a question');
-  await pressButton('Back');
-  await solveProblem('two-sum');
+describe('after a solve during which the chat was opened', () => {
+  beforeEach(async () => {
+    await renderApp({ route: ROUTE });
+    await pressSheetButton('Get hint');
+    await pressSheetButton('Ask AI a question');
+    await pressButton('Back');
+    await solveProblem('two-sum');
+  });
 
-  expect(screen.getByText('Review tomorrow')).toBeOnTheScreen();
+  it('says "With help" in place of "First try"', () => {
+    expect(screen.getByText('With help')).toBeOnTheScreen();
+    expect(screen.queryByText('First try')).toBeNull();
+  });
+
+  it('schedules the review for the next day', () => {
+    expect(screen.getByText('Review tomorrow')).toBeOnTheScreen();
+  });
 });
 
 it('stays open when a double tap on Check lands on "Next problem"', async () => {
