@@ -3,17 +3,20 @@ import { memo } from 'react';
 import { CodeLine } from './CodeLine';
 import { CodeSurface } from './CodeSurface';
 import { useCodeLines } from '../hooks/useCodeLines';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 /** Highlighted Java `code`. With `BlankComponent`, `code` is a template and its blanks are drawn. */
 export const CodeBlock = memo(function CodeBlock({ code, BlankComponent }) {
-  const lines = useCodeLines(code);
-  const isNarrow = useIsNarrowScreen();
+  const { lines, indentWidth } = useCodeLines(code);
 
   return (
     <CodeSurface>
       {lines.map((line, index) => (
-        <CodeLine key={index} line={line} isNarrow={isNarrow} BlankComponent={BlankComponent} />
+        <CodeLine
+          key={index}
+          line={line}
+          indentWidth={indentWidth}
+          BlankComponent={BlankComponent}
+        />
       ))}
     </CodeSurface>
   );

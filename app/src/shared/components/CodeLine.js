@@ -1,20 +1,22 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { CODE_CHARACTER_WIDTH, createThemedStyles, SPACING, TYPOGRAPHY } from '../styles';
+import { createThemedStyles, SPACING, TYPOGRAPHY } from '../styles';
 
-const NARROW_COLUMN_WIDTH = CODE_CHARACTER_WIDTH * 0.6;
 const HANGING_INDENT_COLUMNS = 3;
 
 /**
- * One `line` of `parseCode`. It wraps between segments with a hanging indent; `isNarrow` tightens
- * the indentation. `BlankComponent` renders each blank from its `blankId`.
+ * One `line` of `parseCode`, indented by `indentWidth` per column. It wraps between segments with a
+ * hanging indent. `BlankComponent` renders each blank from its `blankId`.
  */
-export const CodeLine = memo(function CodeLine({ line, isNarrow, BlankComponent = BlankMarker }) {
+export const CodeLine = memo(function CodeLine({
+  line,
+  indentWidth,
+  BlankComponent = BlankMarker,
+}) {
   const styles = useStyles();
-  const columnWidth = isNarrow ? NARROW_COLUMN_WIDTH : CODE_CHARACTER_WIDTH;
-  const hangingIndent = HANGING_INDENT_COLUMNS * columnWidth;
-  const paddingLeft = SPACING.md + line.indent * columnWidth + hangingIndent;
+  const hangingIndent = HANGING_INDENT_COLUMNS * indentWidth;
+  const paddingLeft = SPACING.md + line.indent * indentWidth + hangingIndent;
 
   return (
     <View style={[styles.line, { paddingLeft }]}>
@@ -66,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   blankSegment: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   blankSuffix: { flexShrink: 0 },
-  plain: { ...TYPOGRAPHY.code, flexShrink: 1, color: colors.codeText },
+  plain: { ...TYPOGRAPHY.code, flexShrink: 1, minWidth: 0, color: colors.codeText },
   keyword: { color: colors.codeKeyword },
   type: { color: colors.codeType },
   number: { color: colors.codeNumber },

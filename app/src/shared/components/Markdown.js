@@ -58,7 +58,7 @@ function Block({ block, variant }) {
 const useStyles = createThemedStyles((colors) => ({
   blockList: { gap: 10 },
   listItem: { flexDirection: 'row', gap: SPACING.xs },
-  listMarker: { minWidth: 18, fontFamily: FONT_FAMILIES.bold, color: colors.link },
+  listMarker: { flexShrink: 0, minWidth: 18, fontFamily: FONT_FAMILIES.bold, color: colors.link },
   listItemContent: { flexShrink: 1 },
   bold: { fontFamily: FONT_FAMILIES.bold, color: colors.heading },
   code: {

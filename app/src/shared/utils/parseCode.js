@@ -6,29 +6,27 @@ const LEADING_BLANK = /^\{\{(b\d+)\}\}/;
 // parentheses and the brace that ends a line stay with the text before them.
 const WRAP_POINT = /(?<= )(?! |\{$)|(?<=\()(?!\))|(?=\{\{b\d+\}\})/;
 
-// These columns fit on every phone, so they form one segment. That saves a native view per word.
-const UNWRAPPED_COLUMN_COUNT = 28;
-
 /**
  * Splits Java `code` into lines of `{ indent, segments }`. A segment is the unit of wrapping,
  * `{ blankId, spans }`: an optional blank, written `{{b1}}`, and then highlighted `{ text, kind }`.
+ * The first `columnCount` columns never wrap, so they form one segment, which saves a view per word.
  */
-export function parseCode(code) {
+export function parseCode(code, columnCount) {
   const characterKinds = highlightJava(code);
   let lineOffset = 0;
 
   return code.split('\n').map((line) => {
     const lineKinds = characterKinds.slice(lineOffset, lineOffset + line.length);
     lineOffset += line.length + 1;
-    return parseLine(line, lineKinds);
+    return parseLine(line, lineKinds, columnCount);
   });
 }
 
-function parseLine(line, kinds) {
+function parseLine(line, kinds, columnCount) {
   const indent = line.length - line.trimStart().length;
   let end = indent;
 
-  const segments = splitAtWrapPoints(line.trimStart(), indent).map((text) => {
+  const segments = splitAtWrapPoints(line.trimStart(), columnCount - indent).map((text) => {
     const [blankMarker = '', blankId = null] = text.match(LEADING_BLANK) ?? [];
     const start = end + blankMarker.length;
     end += text.length;
@@ -37,11 +35,11 @@ function parseLine(line, kinds) {
   return { indent, segments };
 }
 
-function splitAtWrapPoints(text, indent) {
+function splitAtWrapPoints(text, maxHeadLength) {
   const pieces = text.split(WRAP_POINT);
   let head = '';
   while (pieces.length > 0 && !LEADING_BLANK.test(pieces[0])) {
-    if (indent + head.length + pieces[0].length > UNWRAPPED_COLUMN_COUNT) break;
+    if (head.length + pieces[0].length > maxHeadLength) break;
     head += pieces.shift();
   }
   return [head, ...pieces].filter(Boolean);

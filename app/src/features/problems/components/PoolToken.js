@@ -39,14 +39,16 @@ export const PoolToken = memo(function PoolToken({ token, poolIndex }) {
       style={styles.token}
       faceStyle={styles.face}
     >
-      <AppText variant="code">{token}</AppText>
+      <AppText variant="code" align="center">
+        {token}
+      </AppText>
     </RaisedPressable>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
   token: { minWidth: TOKEN_HEIGHT, maxWidth: '100%', minHeight: TOKEN_HEIGHT },
-  face: { alignItems: 'center', paddingHorizontal: TOKEN_PADDING },
+  face: { paddingHorizontal: TOKEN_PADDING },
   placeholder: {
     borderRadius: RADIUS.token,
     borderWidth: 1,

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DifficultyTag } from './DifficultyTag';
 import { AppText, Icon, Touchable } from '../../../shared/components';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
 import { DIFFICULTY_LABELS, formatRowStatus } from '../utils/labels';
 import { getProblemRoute, getReviewRoute } from '../utils/routes';
+
+// Above this font scale, a tag beside the title would break the title's longer words.
+const MAX_INLINE_TAG_FONT_SCALE = 1.3;
 
 const STATUS_ICONS = {
   not_started: { name: 'ellipse-outline', color: 'textMuted' },
@@ -24,6 +27,7 @@ export const ProblemRow = memo(function ProblemRow({
   isLast,
 }) {
   const styles = useStyles();
+  const isTagInline = useWindowDimensions().fontScale <= MAX_INLINE_TAG_FONT_SCALE;
   const statusLabel = formatRowStatus({ status, hasStar, isDue });
   const route = isDue ? getReviewRoute(problem.id) : getProblemRoute(problem.id);
 
@@ -39,10 +43,13 @@ export const ProblemRow = memo(function ProblemRow({
           <AppText variant="label">{problem.title}</AppText>
           <View style={styles.status}>
             {hasStar && <Icon name="star" size={14} color="warningBorder" />}
-            <AppText variant="caption">{statusLabel}</AppText>
+            <AppText variant="caption" style={styles.statusLabel}>
+              {statusLabel}
+            </AppText>
           </View>
+          {!isTagInline && <DifficultyTag difficulty={problem.difficulty} />}
         </View>
-        <DifficultyTag difficulty={problem.difficulty} />
+        {isTagInline && <DifficultyTag difficulty={problem.difficulty} />}
       </Touchable>
     </View>
   );
@@ -68,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  text: { flex: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1, alignItems: 'flex-start' },
+  status: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACING.xs },
+  statusLabel: { flexShrink: 1 },
 }));

@@ -3,14 +3,12 @@ import { View } from 'react-native';
 
 import { AutoScrollView, CodeLine, CodeSurface, useKeepInView } from '../../../shared/components';
 import { useCodeLines } from '../../../shared/hooks/useCodeLines';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, SPACING } from '../../../shared/styles';
 
 /** `code` with `firstLine` to `lastLine` highlighted and kept in view, above a footer, `children`. */
 export function CodePanel({ code, firstLine, lastLine, children }) {
   const styles = useStyles();
-  const lines = useCodeLines(code);
-  const isNarrow = useIsNarrowScreen();
+  const { lines, indentWidth } = useCodeLines(code);
   const middleLine = Math.floor((firstLine + lastLine) / 2);
 
   return (
@@ -20,7 +18,7 @@ export function CodePanel({ code, firstLine, lastLine, children }) {
           <TraceLine
             key={index}
             line={line}
-            isNarrow={isNarrow}
+            indentWidth={indentWidth}
             isHighlighted={index + 1 >= firstLine && index + 1 <= lastLine}
             isScrollTarget={index + 1 === middleLine}
           />
@@ -31,7 +29,7 @@ export function CodePanel({ code, firstLine, lastLine, children }) {
   );
 }
 
-const TraceLine = memo(function TraceLine({ line, isNarrow, isHighlighted, isScrollTarget }) {
+const TraceLine = memo(function TraceLine({ line, indentWidth, isHighlighted, isScrollTarget }) {
   const styles = useStyles();
   const viewRef = useKeepInView(isScrollTarget);
 
@@ -43,7 +41,7 @@ const TraceLine = memo(function TraceLine({ line, isNarrow, isHighlighted, isScr
       aria-label={isHighlighted ? `Current line: ${getLineText(line)}` : undefined}
       style={isHighlighted && styles.highlightedLine}
     >
-      <CodeLine line={line} isNarrow={isNarrow} />
+      <CodeLine line={line} indentWidth={indentWidth} />
       {isHighlighted && <View style={styles.highlightBar} />}
     </View>
   );

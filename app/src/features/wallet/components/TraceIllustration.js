@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { AppText, CodeLine, CodeSurface } from '../../../shared/components';
+import { useCodeLines } from '../../../shared/hooks/useCodeLines';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
-import { parseCode } from '../../../shared/utils/parseCode';
 
 const NUMBERS = [4, 9, 1, 6, 3];
 const ACTIVE_LINE_INDEX = 1;
@@ -14,14 +14,14 @@ export function TraceIllustration({ elapsedSeconds }) {
   const visitedNumbers = NUMBERS.slice(0, Math.floor(elapsedSeconds / SECONDS_PER_STEP) + 1);
   const activeIndex = visitedNumbers.length - 1;
   const sum = visitedNumbers.reduce((total, number) => total + number);
-  const lines = parseCode(`for (int num : nums) {\n  sum += num; // ${sum}\n}`);
+  const { lines, indentWidth } = useCodeLines(`for (int num : nums) {\n  sum += num; // ${sum}\n}`);
 
   return (
     <View style={styles.illustration}>
       <CodeSurface>
         {lines.map((line, index) => (
           <View key={index} style={index === ACTIVE_LINE_INDEX && styles.activeLine}>
-            <CodeLine line={line} />
+            <CodeLine line={line} indentWidth={indentWidth} />
           </View>
         ))}
       </CodeSurface>

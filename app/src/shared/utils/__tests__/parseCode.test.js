@@ -1,7 +1,9 @@
 import { parseCode } from '../parseCode';
 
+const COLUMN_COUNT = 28;
+
 function getSegments(code) {
-  return parseCode(code).flatMap((line) => line.segments);
+  return parseCode(code, COLUMN_COUNT).flatMap((line) => line.segments);
 }
 
 function getSegmentTexts(code) {
@@ -28,7 +30,9 @@ describe('parseCode', () => {
   });
 
   it('measures the indent of each line', () => {
-    expect(parseCode('if (a) {\n  b();\n\n}').map((line) => line.indent)).toEqual([0, 2, 0, 0]);
+    const lines = parseCode('if (a) {\n  b();\n\n}', COLUMN_COUNT);
+
+    expect(lines.map((line) => line.indent)).toEqual([0, 2, 0, 0]);
   });
 
   it('finds a blank inside an array initializer', () => {
