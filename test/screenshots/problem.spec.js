@@ -55,7 +55,8 @@ test('review', async ({ page }) => {
 
 test('a solve with help that completes its day', async ({ page }) => {
   const round = { kind: 'first', checkCount: 3, isAssisted: true, isFinished: true };
-  const progress = createSolvedProgressById(PROBLEMS.slice(0, 3), { round });
+  const review = { firstTryCount: 0, dueDate: '2027-01-12' };
+  const progress = createSolvedProgressById(PROBLEMS.slice(0, 3), { round, review });
   await openApp(page, { route: '/problem/sort-colors/result', storedData: { progress } });
   await captureScreen(page, 'problem-day-complete');
 });
