@@ -28,6 +28,7 @@ const TEST_DIRECTORIES = {
 
 export default {
   maxWorkers: 2,
+  testSequencer: './test/support/PresetSequencer.cjs',
   // With an empty cache, the first test of a worker also compiles the app.
   testTimeout: 300_000,
   projects: Object.entries(TEST_DIRECTORIES).map(([platform, directories]) => ({
