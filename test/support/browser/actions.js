@@ -1,14 +1,12 @@
+import { fillStorage, offsetDate, seedRandom } from './initScripts.js';
 import { getAnswers } from '../content.js';
 import { getStorageEntries } from '../storedData.js';
 
 /** Opens the preview at `route`. `storedData` fills the storage keys that are still empty. */
 export async function openApp(page, { route = '/', storedData = {} } = {}) {
-  await page.clock.setSystemTime('2027-01-11T10:00:00+01:00');
-  await page.addInitScript((entries) => {
-    for (const [key, text] of entries) {
-      if (!(key in localStorage)) localStorage.setItem(key, text);
-    }
-  }, getStorageEntries(storedData));
+  await page.addInitScript(offsetDate, '2027-01-11T10:00:00+01:00');
+  await page.addInitScript(seedRandom);
+  await page.addInitScript(fillStorage, getStorageEntries(storedData));
   await page.goto(route);
 }
 
