@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -27,17 +27,32 @@ export function Deck({ sessionStore, carouselRef }) {
   const pages = useMemo(() => [...deck.map((card) => ({ card })), { card: null }], [deck]);
   const lastCardIndex = deck.length - 1;
   const progress = useSharedValue(0);
+  const isPagingRef = useRef(false);
 
-  // Also runs on mount. onSnapToItem would omit a card whose animation the next swipe interrupts.
+  useEffect(() => showCard(0), [showCard]);
+
+  function handleScrollStart() {
+    isPagingRef.current = true;
+  }
+
+  // A resize also moves `progress` for a frame, which would store unseen cards as seen.
+  function handleIndexChange(index) {
+    if (isPagingRef.current) showCard(index);
+  }
+
+  // onSnapToItem alone would omit a card whose animation the next swipe interrupts.
   useAnimatedReaction(
     () => Math.min(Math.round(progress.get()), lastCardIndex),
     (index, previousIndex) => {
-      if (index !== previousIndex) scheduleOnRN(showCard, index);
+      if (index !== previousIndex) scheduleOnRN(handleIndexChange, index);
     },
   );
 
   function handleSnap(index) {
+    isPagingRef.current = false;
+    showCard(Math.min(index, lastCardIndex));
     if (index <= lastCardIndex) return;
+
     playSuccessHaptic();
     completeSession();
   }
@@ -52,6 +67,7 @@ export function Deck({ sessionStore, carouselRef }) {
       renderWindowSize={RENDER_WINDOW_SIZE}
       progress={progress}
       onConfigurePanGesture={configurePanGesture}
+      onScrollStart={handleScrollStart}
       onSnapToItem={handleSnap}
       renderItem={({ item, index }) => (
         <DeckPage sessionStore={sessionStore} card={item.card} index={index} />
