@@ -28,7 +28,7 @@ export function TabBar({ state, descriptors, navigation }) {
   function openTab(route) {
     // A list that uses useScrollToTop listens for this event.
     navigation.emit({ type: 'tabPress', target: route.key });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (

@@ -17,11 +17,12 @@ export function PlanCard({ planDays, currentDay }) {
   const title = `${planDays.length}-day plan`;
   const summary = `${planDays.filter((planDay) => planDay.isDone).length} of ${planDays.length} days done`;
 
+  function openCurrentDay() {
+    router.navigate({ pathname: '/problems', params: { day: currentDay, openedAt: Date.now() } });
+  }
+
   return (
-    <Touchable
-      aria-label={`${title}, ${summary}`}
-      onPress={() => router.navigate({ pathname: '/problems', params: { day: currentDay } })}
-    >
+    <Touchable aria-label={`${title}, ${summary}`} onPress={openCurrentDay}>
       <Card style={styles.card}>
         <View style={styles.header}>
           <AppText variant="label" style={styles.title}>

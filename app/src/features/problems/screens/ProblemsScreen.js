@@ -11,9 +11,14 @@ import { countSolved } from '../utils/plan';
 
 const NO_FILTERS = { difficulty: null, status: null };
 
+/** The Problems tab. Each new `openedAt` parameter clears the filters and scrolls to `day`. */
 export function ProblemsScreen() {
+  const { day, openedAt } = useLocalSearchParams();
+  return <FilterableProblems key={openedAt} initialDay={Number(day)} />;
+}
+
+function FilterableProblems({ initialDay }) {
   const progressById = useProgressOnFocus();
-  const { day } = useLocalSearchParams();
   const [{ difficulty, status }, setFilters] = useState(NO_FILTERS);
   const listRef = useRef(null);
 
@@ -48,9 +53,8 @@ export function ProblemsScreen() {
         onChange={applyFilters}
       />
       <ProblemList
-        key={day}
         ref={listRef}
-        initialDay={Number(day)}
+        initialDay={initialDay}
         progressById={progressById}
         difficulty={difficulty}
         status={status}
