@@ -23,6 +23,7 @@ export { RenderErrorScreen } from './RenderErrorScreen';
 export { ResultHeader } from './ResultHeader';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { ScrollPrompt } from './ScrollPrompt';
 export { StartupGate } from './StartupGate';
 export { StatRow } from './StatRow';
 export { StorageErrorState } from './StorageErrorState';
