@@ -5,14 +5,14 @@ import { NotFoundScreen } from '../../../shared/components';
 import { ProblemChat } from '../../tutor';
 import { findProblem } from '../services/problemCatalog';
 import { getProgress, updateProgress } from '../stores/progressStore';
-import { applyChatOpen } from '../utils/progress';
+import { applyAssistance } from '../utils/progress';
 
 export function ProblemChatScreen() {
   const { problemId } = useLocalSearchParams();
   const problem = findProblem(problemId);
 
   useEffect(() => {
-    if (problem) updateProgress(problem.id, applyChatOpen);
+    if (problem) updateProgress(problem.id, applyAssistance);
   }, [problem]);
 
   if (!problem) return <NotFoundScreen />;

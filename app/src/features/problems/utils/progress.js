@@ -49,11 +49,12 @@ export function applyFills(progress, filled) {
   return { ...progress, status, filled, round: getOpenRound(progress.round) };
 }
 
-export function applyHintView(progress) {
-  return { ...applyChatOpen(progress), status: getStartedStatus(progress) };
+export function applyHintReceipt(progress) {
+  return { ...progress, status: getStartedStatus(progress) };
 }
 
-export function applyChatOpen(progress) {
+/** Records that a hint was shown or the chat was opened. */
+export function applyAssistance(progress) {
   return { ...progress, round: markRoundAssisted(progress.round) };
 }
 

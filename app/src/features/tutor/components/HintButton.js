@@ -7,9 +7,17 @@ import { getProblemContextKey, useHints } from '../stores/hintStore';
 
 /**
  * The "Get hint" button of `problem`, with its sheet. `getFilled()` returns the token in each blank.
- * `onHintView` is called when a hint arrives or is shown, and `onAskQuestion` once the sheet hides.
+ * `onHintReceive` is called when a hint arrives, `onHintView` when one is shown, and `onAskQuestion`
+ * once the sheet hides.
  */
-export function HintButton({ problem, getFilled, onHintView, onAskQuestion, style }) {
+export function HintButton({
+  problem,
+  getFilled,
+  onHintReceive,
+  onHintView,
+  onAskQuestion,
+  style,
+}) {
   const isOffline = useIsOffline();
   const hints = useHints(problem.id);
   const { sheetProps, openSheet, closeSheet, watchAd, hasAdFailed } = useSheetWithAd();
@@ -37,6 +45,7 @@ export function HintButton({ problem, getFilled, onHintView, onAskQuestion, styl
           problem={problem}
           getFilled={getFilled}
           hasAdFailed={hasAdFailed}
+          onHintReceive={onHintReceive}
           onHintView={onHintView}
           onWatchAd={watchAd}
           onAskQuestion={() => closeSheet(onAskQuestion)}

@@ -66,10 +66,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
   },
   rowButton: { flex: 1, gap: 2 },
-  gridButton: { flexDirection: 'row', flexGrow: 1, minWidth: '48%', gap: 6 },
+  gridButton: { flexDirection: 'row', flexGrow: 1, flexBasis: '48%', gap: 6 },
   received: { borderColor: colors.successContainer, backgroundColor: colors.successContainer },
   available: { borderColor: colors.border },
   locked: { borderColor: colors.background, backgroundColor: colors.background },
   selected: { borderColor: colors.primaryBorder },
-  name: { fontFamily: FONT_FAMILIES.semiBold },
+  name: { flexShrink: 1, fontFamily: FONT_FAMILIES.semiBold },
 }));

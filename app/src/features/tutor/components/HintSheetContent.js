@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AskAiButton } from './AskAiButton';
 import { HintLevelButtons } from './HintLevelButtons';
 import { HintPanel } from './HintPanel';
-import { Button } from '../../../shared/components';
+import { Button, ScrollPrompt } from '../../../shared/components';
+import { useScrollOverflow } from '../../../shared/hooks/useScrollOverflow';
 import { SPACING } from '../../../shared/styles';
 import { AdOffer, BalanceHeader } from '../../wallet';
 import { useHintSheet } from '../hooks/useHintSheet';
@@ -15,13 +16,15 @@ export function HintSheetContent({
   problem,
   getFilled,
   hasAdFailed,
+  onHintReceive,
   onHintView,
   onWatchAd,
   onAskQuestion,
 }) {
-  const sheet = useHintSheet({ problem, getFilled, onHintView });
+  const sheet = useHintSheet({ problem, getFilled, onHintReceive, onHintView });
   const { nextLevel, selectedLevel, tutorStatus, isInCooldown, selectLevel } = sheet;
   const scrollViewRef = useRef(null);
+  const { isOverflowing, isAtTop, handlerProps } = useScrollOverflow();
 
   useEffect(() => {
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
@@ -36,7 +39,7 @@ export function HintSheetContent({
 
     return (
       <Button
-        label={`Get ${getLevelDetails(nextLevel).name.toLowerCase()} · 1 hint`}
+        label={`${getLevelDetails(nextLevel).requestLabel} · 1 hint`}
         disabled={tutorStatus !== 'ready' || isInCooldown}
         onPress={() => selectLevel(nextLevel)}
       />
@@ -46,19 +49,22 @@ export function HintSheetContent({
   return (
     <View style={styles.sheet}>
       <BalanceHeader eyebrow="AI tutor" title="Work it out, step by step" />
-      <ScrollView ref={scrollViewRef} persistentScrollbar contentContainerStyle={styles.content}>
-        <HintLevelButtons
-          hints={sheet.hints}
-          selectedLevel={selectedLevel}
-          onSelect={selectLevel}
-        />
-        <HintPanel
-          level={selectedLevel}
-          hint={sheet.selectedHint}
-          isPending={sheet.isHintPending}
-          tutorStatus={tutorStatus}
-        />
-      </ScrollView>
+      <View style={styles.scrollArea}>
+        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content} {...handlerProps}>
+          <HintLevelButtons
+            hints={sheet.hints}
+            selectedLevel={selectedLevel}
+            onSelect={selectLevel}
+          />
+          <HintPanel
+            level={selectedLevel}
+            hint={sheet.selectedHint}
+            isPending={sheet.isHintPending}
+            tutorStatus={tutorStatus}
+          />
+        </ScrollView>
+        {isOverflowing && isAtTop && <ScrollPrompt />}
+      </View>
       {renderMainAction()}
       <AskAiButton
         contextType="problem"
@@ -72,5 +78,6 @@ export function HintSheetContent({
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, gap: SPACING.md },
+  scrollArea: { flexShrink: 1 },
   content: { gap: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -14,7 +14,7 @@ import { findHint, getInitialLevel, getNextHintLevel } from '../utils/hintLevels
 const REQUEST_COOLDOWN_MS = 700;
 
 /** The state of the open hint sheet of `problem`. Selecting the next level also requests it. */
-export function useHintSheet({ problem, getFilled, onHintView }) {
+export function useHintSheet({ problem, getFilled, onHintReceive, onHintView }) {
   const { proxyUrl } = useServices();
   const hints = useHints(problem.id);
   const isHintPending = useIsHintPending(problem.id);
@@ -43,7 +43,7 @@ export function useHintSheet({ problem, getFilled, onHintView }) {
     if (level !== nextLevel || tutorStatus !== 'ready') return;
 
     setIsInCooldown(true);
-    requestNextHint({ proxyUrl, problem, filled: getFilled(), onReceive: onHintView });
+    requestNextHint({ proxyUrl, problem, filled: getFilled(), onReceive: onHintReceive });
   }
 
   return {

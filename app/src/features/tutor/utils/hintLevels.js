@@ -1,8 +1,28 @@
 export const HINT_LEVELS = [
-  { level: 1, name: 'Nudge', description: 'One question that points you in the right direction.' },
-  { level: 2, name: 'Hint', description: 'The concept behind the blank you’re stuck on.' },
-  { level: 3, name: 'Pseudocode', description: 'The logic in plain steps, with no Java syntax.' },
-  { level: 4, name: 'Guided code', description: 'A walk through every blank, answers included.' },
+  {
+    level: 1,
+    name: 'Nudge',
+    requestLabel: 'Get nudge',
+    description: 'One question that points you in the right direction.',
+  },
+  {
+    level: 2,
+    name: 'Hint',
+    requestLabel: 'Get the concept',
+    description: 'The concept behind the blank you’re stuck on.',
+  },
+  {
+    level: 3,
+    name: 'Pseudocode',
+    requestLabel: 'Get pseudocode',
+    description: 'The logic in plain steps, with no Java syntax.',
+  },
+  {
+    level: 4,
+    name: 'Guided code',
+    requestLabel: 'Get guided code',
+    description: 'A walk through every blank, answers included.',
+  },
 ];
 
 export const MAX_HINT_LEVEL = HINT_LEVELS.length;

@@ -1,8 +1,8 @@
 import {
-  applyChatOpen,
+  applyAssistance,
   applyCheck,
   applyFills,
-  applyHintView,
+  applyHintReceipt,
   applySolve,
   canShowSolution,
   createProgress,
@@ -27,7 +27,7 @@ describe('status', () => {
     ['not_started', 'selecting a blank', applyFills(OPENED, { b1: null })],
     ['not_started', 'checking empty blanks', applyCheck(OPENED)],
     ['in_progress', 'the first token', FILLED],
-    ['in_progress', 'the first hint', applyHintView(OPENED)],
+    ['in_progress', 'the first hint', applyHintReceipt(OPENED)],
     ['solved', 'a solve', SOLVED],
     ['solved', 'a solve, a reset and a wrong check', applyCheck(applyFills(SOLVED, { b1: null }))],
     ['solved', 'starting a review', startDueReview(SOLVED, POOL, '2027-01-20')],
@@ -69,20 +69,19 @@ describe('applySolve', () => {
 
   it.each([
     ['a wrong check', applyCheck],
-    ['a hint', applyHintView],
-    ['an opened chat', applyChatOpen],
+    ['a shown hint or an opened chat', applyAssistance],
   ])('gives no star after %s', (_description, applyEvent) => {
     expect(checkAndSolve(applyEvent(FILLED)).hasStar).toBe(false);
   });
 
   it('gives no star for solving again outside a review', () => {
-    const assistedSolve = checkAndSolve(applyHintView(FILLED));
+    const assistedSolve = checkAndSolve(applyAssistance(FILLED));
 
     expect(checkAndSolve(applyFills(assistedSolve, FILLED.filled)).hasStar).toBe(false);
   });
 
   it('gives a star for a first-try review of a problem that needed a hint before', () => {
-    const review = startDueReview(checkAndSolve(applyHintView(FILLED)), POOL, '2027-01-20');
+    const review = startDueReview(checkAndSolve(applyAssistance(FILLED)), POOL, '2027-01-20');
 
     expect(checkAndSolve(review, LATER_TIME).hasStar).toBe(true);
   });

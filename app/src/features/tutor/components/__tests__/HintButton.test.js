@@ -58,7 +58,7 @@ describe('requesting', () => {
     await pressButton('Get nudge · 1 hint');
     await waitForRequestEnd();
     await advanceTime(300);
-    await pressButton('Get hint · 1 hint');
+    await pressButton('Get the concept · 1 hint');
 
     expect(getShownBalance()).toBe(4);
   });
@@ -69,6 +69,14 @@ describe('requesting', () => {
     await requestHint('Nudge');
 
     expect((await readStoredData('progress'))['two-sum'].status).toBe('in_progress');
+  });
+
+  it('counts a shown hint as help', async () => {
+    await renderHintSheet();
+
+    await requestHint('Nudge');
+
+    expect((await readStoredData('progress'))['two-sum'].round.isAssisted).toBe(true);
   });
 
   it('shows a toast and refunds the hint on a refusal', async () => {
