@@ -31,6 +31,8 @@ export function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
   function handleLayout(event) {
     viewportRef.current.height = event.nativeEvent.layout.height;
     setTarget(targetRef.current);
+    // Content that is cut at a row boundary would otherwise look complete.
+    scrollViewRef.current?.flashScrollIndicators();
   }
 
   function handleScroll(event) {
@@ -43,6 +45,7 @@ export function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
       onLayout={handleLayout}
       onScroll={handleScroll}
       scrollEventThrottle={16}
+      persistentScrollbar
       {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>

@@ -15,7 +15,7 @@ const VARIANTS = {
   secondary: { faceColor: 'surface', edgeColor: 'border', labelColor: 'link' },
   warning: { faceColor: 'warningContainer', edgeColor: 'warningBorder', labelColor: 'warning' },
   danger: { faceColor: 'errorContainer', edgeColor: 'error', labelColor: 'error' },
-  muted: { faceColor: 'surface', edgeColor: 'border', labelColor: 'textMuted' },
+  muted: { faceColor: 'surfaceMuted', edgeColor: 'surfaceMuted', labelColor: 'textMuted' },
 };
 
 /** The app's button. `label` is both its text and its accessibility label. */

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILIES.code,
     fontSize: 14,
     color: colors.link,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.inlineCodeContainer,
     borderRadius: SPACING.xs,
   },
 }));

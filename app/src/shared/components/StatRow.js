@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 
 /** A row of tiles, one for each `{ value, label }` in `stats`. */
-export function StatRow({ stats }) {
+export function StatRow({ stats, tileStyle }) {
   return (
     <View style={styles.row}>
       {stats.map(({ value, label }) => (
@@ -14,7 +14,7 @@ export function StatRow({ stats }) {
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={styles.tile}
+          style={[styles.tile, tileStyle]}
         >
           <AppText variant="heading">{value}</AppText>
           <AppText variant="caption">{label}</AppText>

@@ -6,25 +6,32 @@ import { CardTitle } from './CardTitle';
 import { OverflowScrollView } from './OverflowScrollView';
 import { CodeBlock, Markdown, Tag } from '../../../shared/components';
 import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
-import { createThemedStyles, GUTTER, RADIUS, SPACING } from '../../../shared/styles';
+import {
+  CONTENT_COLUMN,
+  createThemedStyles,
+  GUTTER,
+  RADIUS,
+  SPACING,
+} from '../../../shared/styles';
 import { KIND_LABELS } from '../utils/labels';
 
 const BORDER_WIDTH = 1;
 const MIN_REGULAR_HEIGHT = 700;
 
 // Keeps the actions near the text on a tablet.
-const MAX_CARD_HEIGHT = 780;
+const MAX_WIDE_CARD_HEIGHT = 580;
 
 /** The whole of `card` over its actions. It fills its parent, and scrolls if the text overflows. */
 export const Flashcard = memo(function Flashcard({ card }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isCompact = useIsNarrowScreen() || height < MIN_REGULAR_HEIGHT;
   // Both the margin and the padding on each side.
   const inset = isCompact ? SPACING.md : GUTTER;
+  const maxHeight = width >= CONTENT_COLUMN.maxWidth ? MAX_WIDE_CARD_HEIGHT * fontScale : undefined;
 
   return (
-    <View style={[styles.card, { marginHorizontal: inset }]}>
+    <View style={[styles.card, { maxHeight, marginHorizontal: inset }]}>
       <OverflowScrollView
         role="article"
         contentContainerStyle={[styles.content, { paddingHorizontal: inset, paddingTop: inset }]}
@@ -50,7 +57,6 @@ export const Flashcard = memo(function Flashcard({ card }) {
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flex: 1,
-    maxHeight: MAX_CARD_HEIGHT,
     gap: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,

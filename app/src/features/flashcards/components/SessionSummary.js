@@ -35,6 +35,7 @@ export function SessionSummary({ sessionStore, onRestart }) {
             createCardStat(seenCount, 'seen'),
             createCardStat(flaggedCards.length, 'flagged'),
           ]}
+          tileStyle={styles.statTile}
         />
         <FlaggedCards cards={flaggedCards} />
       </ScrollView>
@@ -52,4 +53,5 @@ function createCardStat(cardCount, participle) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: GUTTER },
+  statTile: { minWidth: '48%' },
 });

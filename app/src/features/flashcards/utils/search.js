@@ -1,6 +1,7 @@
 import { getStem } from './searchQuery';
 
-const EXCERPT_LENGTH = 160;
+// More than two lines on a tablet, so that the row ends in an ellipsis.
+const EXCERPT_LENGTH = 240;
 const EXCERPT_CONTEXT_LENGTH = 24;
 
 // A card body has only bold and inline code.

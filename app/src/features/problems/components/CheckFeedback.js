@@ -3,7 +3,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { OutcomeDetails } from './OutcomeDetails';
 import { AppText, Icon, Touchable } from '../../../shared/components';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
 import { formatCount } from '../../../shared/utils/formatCount';
 import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
@@ -22,7 +21,6 @@ const OUTCOME_SUMMARIES = {
 /** Reports the last Check of `problemId`: what a wrong token does, or how many blanks are empty. */
 export function CheckFeedback({ problemId }) {
   const feedback = useAttemptStore(useShallow((state) => getFeedback(state.attempt)));
-  const isNarrowScreen = useIsNarrowScreen();
   if (feedback === null) return null;
 
   if (feedback.kind === 'missing') {
@@ -39,15 +37,13 @@ export function CheckFeedback({ problemId }) {
     >
       {!feedback.areOthersCorrect && (
         <AppText variant="caption" color="text">
-          With every other blank right:
+          If the other blanks were right:
         </AppText>
       )}
       <OutcomeDetails outcome={outcome} />
-      {!isNarrowScreen && (
-        <AppText variant="caption" color="text">
-          Tap the blank to try another token.
-        </AppText>
-      )}
+      <AppText variant="caption" color="text">
+        Tap blank {feedback.blankNumber} to try another token.
+      </AppText>
     </FeedbackPanel>
   );
 }

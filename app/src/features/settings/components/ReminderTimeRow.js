@@ -17,6 +17,7 @@ export function ReminderTimeRow() {
   const is24Hour = useIs24HourClock();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const timeLabel = formatTimeOfDay(reminderTime, { is24Hour });
+  const subtitle = isReminderEnabled ? 'Every day' : 'Reminder is off';
 
   const closePicker = useCallback(() => setIsPickerVisible(false), []);
   const confirmTime = useCallback(
@@ -29,11 +30,15 @@ export function ReminderTimeRow() {
 
   return (
     <>
-      <Touchable aria-label={`Time, ${timeLabel}`} onPress={() => setIsPickerVisible(true)}>
+      <Touchable
+        aria-label={`Time, ${timeLabel}`}
+        accessibilityHint={subtitle}
+        onPress={() => setIsPickerVisible(true)}
+      >
         <ListRow
           leading={<IconCircle icon="time-outline" />}
           title="Time"
-          subtitle={isReminderEnabled ? 'Every day' : 'Reminder is off'}
+          subtitle={subtitle}
           trailing={
             <AppText variant="captionStrong" style={styles.time}>
               {timeLabel}

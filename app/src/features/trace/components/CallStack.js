@@ -5,7 +5,7 @@ import { AppText, Icon, Touchable } from '../../../shared/components';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/styles';
 import { abbreviateCallStack, formatCall } from '../utils/stepText';
 
-const LIST_HEIGHT = 100;
+const LIST_HEIGHT = 68;
 
 /** The running call of `callStack` and its callers in one row, which expands to list them in full. */
 export const CallStack = memo(function CallStack({ callStack }) {
@@ -29,7 +29,7 @@ export const CallStack = memo(function CallStack({ callStack }) {
           </AppText>
         </View>
         <AppText variant="codeSmall" color="textMuted" numberOfLines={1} style={styles.callers}>
-          {callerLabels.map((label) => `‹ ${label}`).join(' ')}
+          {callerLabels.map((label) => `← ${label}`).join(' ')}
         </AppText>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textMuted" />
       </Touchable>

@@ -47,6 +47,12 @@ describe('parseCode', () => {
     expect(getSegmentTexts('if ({{b1}}) {')).toEqual(['if (', ') {']);
   });
 
+  it('keeps a line that fits in columnCount as one segment', () => {
+    const [line] = parseCode('int largestSum = Math.max(current, stack.peek());', 65);
+
+    expect(line.segments).toHaveLength(1);
+  });
+
   it('splits a long line only at token boundaries', () => {
     expect(getSegmentTexts('int largestSum = Math.max(current, stack.peek());')).toEqual([
       'int largestSum = Math.max(',

@@ -172,7 +172,7 @@ describe('several wrong tokens', () => {
   });
 
   it('says that the outcome needs the other blanks to be right', () => {
-    expect(screen.getByText('With every other blank right:')).toBeOnTheScreen();
+    expect(screen.getByText('If the other blanks were right:')).toBeOnTheScreen();
   });
 
   it('pages to the next wrong blank', async () => {
