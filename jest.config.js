@@ -1,12 +1,12 @@
 // A zone with daylight saving time, so that date rules are tested across its transitions.
 process.env.TZ = 'Europe/Berlin';
+delete process.env.EXPO_PUBLIC_PROXY_URL;
 
 // React Native packages ship untranspiled source, and the others are ES modules only.
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@?expo',
   '@?react-native',
   '@notifee',
-  '@shopify/flash-list',
   'standard-navigation',
   'uuid',
   'marked',
@@ -19,6 +19,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'property-information',
   '(comma|space)-separated-tokens',
 ];
+
+const PRECOMPILED_FILE_PATTERN = '/node_modules/.*/lib/commonjs/.*[.]js$';
 
 // Android repeats the acceptance checks and the tests of code that differs by platform.
 const TEST_DIRECTORIES = {
@@ -36,6 +38,9 @@ export default {
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      PRECOMPILED_FILE_PATTERN,
+    ],
   })),
 };

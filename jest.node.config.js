@@ -5,5 +5,6 @@ export default {
   roots: ['<rootDir>/server', '<rootDir>/content', '<rootDir>/dev/proxy'],
   testMatch: ['**/*.test.js'],
   transform: {},
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -15,7 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'Europe/Berlin',
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's emulation of one is slower than its software renderer.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: { command: 'node test/servePreview.js', url: PREVIEW_URL, timeout: 600_000 },
 });

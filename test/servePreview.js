@@ -1,3 +1,6 @@
+import { availableParallelism } from 'node:os';
+
 import { startPreviewServer } from './support/previewServer.js';
 
-await startPreviewServer();
+// Minifying doubles the time of an export, and by default Metro leaves one core idle.
+await startPreviewServer(`--no-minify --max-workers ${availableParallelism()}`);

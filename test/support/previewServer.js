@@ -7,10 +7,12 @@ import { startLoopbackServer } from './loopbackServer.js';
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
-/** Exports the browser preview in production mode, and resolves to a server for it on loopback. */
-export async function startPreviewServer() {
+/** Exports the preview in production mode with `exportFlags`, and resolves to its loopback server. */
+export async function startPreviewServer(exportFlags = '') {
   const outputDirectory = `dist/${PREVIEW_PORT}`;
-  execSync(`npm run export -w dev -- --output-dir ${outputDirectory}`, { stdio: 'inherit' });
+  execSync(`npm run export -w dev -- --output-dir ${outputDirectory} ${exportFlags}`, {
+    stdio: 'inherit',
+  });
 
   const root = resolve('dev', outputDirectory);
   const app = express()

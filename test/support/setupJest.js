@@ -33,6 +33,11 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 require('expo-router/testing-library');
 require('react-native-reanimated').setUpTests();
 
+// The worklets mock runs a frame every millisecond, which makes each animation 16 times the work.
+const FRAME_DURATION_MS = 16;
+global.requestAnimationFrame = (callback) =>
+  setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-11T10:00:00') });
   jest.clearAllMocks();
