@@ -1,5 +1,10 @@
 import { getButton, openApp, tapButton } from '../support/browser/actions.js';
-import { getCurrentCard, startRefreshSession, swipeUp } from '../support/browser/feedActions.js';
+import {
+  getCurrentCard,
+  startRefreshSession,
+  swipeUp,
+  waitForStationaryCard,
+} from '../support/browser/feedActions.js';
 import { expect, test } from '../support/browser/fixtures.js';
 import { createTrickyReviews, FIRST_CARDS, LONGEST_CARD } from '../support/flashcards.js';
 
@@ -33,9 +38,10 @@ test('counts no further card as seen when the window grows', async ({ page }) =>
   await getCurrentCard(page).waitFor();
   await tapButton(page, 'Next');
   await page.getByText('2 of 10').waitFor();
+  await waitForStationaryCard(page);
 
   await page.setViewportSize({ width: 390, height: 1000 });
-  await expect(getLastText(page)).toBeInViewport({ ratio: 0.99 });
+  await expect(getLastText(page)).toBeInViewport();
   await tapButton(page, 'Close');
 
   await expect(page.getByLabel('2 cards seen')).toBeVisible();

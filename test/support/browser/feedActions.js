@@ -15,6 +15,11 @@ export function getCurrentCard(page) {
   return page.getByRole('article');
 }
 
+export function waitForStationaryCard(page) {
+  // A trial tap waits until its target has stopped moving.
+  return getCurrentCard(page).tap({ trial: true });
+}
+
 export function tapTricky(page) {
   return page.getByRole('switch', { name: 'Tricky' }).tap();
 }
@@ -27,8 +32,7 @@ export async function swipeUp(page) {
 
 /** Locates the current card, and resolves to a function that sends the touches of `swipeUp`. */
 export async function prepareSwipeUp(page) {
-  // A trial tap waits until the card has stopped moving.
-  await getCurrentCard(page).tap({ trial: true });
+  await waitForStationaryCard(page);
   const { x, y, width, height } = await getCurrentCard(page).boundingBox();
   const getPoint = (progress) => ({ x: x + width / 2, y: y + height * (0.75 - progress / 2) });
 

@@ -31,8 +31,12 @@ export function Deck({ sessionStore, carouselRef }) {
 
   useEffect(() => showCard(0), [showCard]);
 
-  function handleScrollStart() {
+  function startPaging() {
     isPagingRef.current = true;
+  }
+
+  function endPaging() {
+    isPagingRef.current = false;
   }
 
   // A resize also moves `progress` for a frame, which would store unseen cards as seen.
@@ -49,7 +53,7 @@ export function Deck({ sessionStore, carouselRef }) {
   );
 
   function handleSnap(index) {
-    isPagingRef.current = false;
+    endPaging();
     showCard(Math.min(index, lastCardIndex));
     if (index <= lastCardIndex) return;
 
@@ -67,7 +71,8 @@ export function Deck({ sessionStore, carouselRef }) {
       renderWindowSize={RENDER_WINDOW_SIZE}
       progress={progress}
       onConfigurePanGesture={configurePanGesture}
-      onScrollStart={handleScrollStart}
+      onLayout={endPaging}
+      onScrollStart={startPaging}
       onSnapToItem={handleSnap}
       renderItem={({ item, index }) => (
         <DeckPage sessionStore={sessionStore} card={item.card} index={index} />
