@@ -9,7 +9,7 @@ import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
 import { getOutcome } from '../services/problemCatalog';
 import { getFeedback } from '../utils/feedback';
 
-const MAX_HEIGHT_FRACTION = 0.24;
+const MAX_HEIGHT_FRACTION = 0.26;
 
 const OUTCOME_SUMMARIES = {
   compile_error: 'doesn’t compile',
