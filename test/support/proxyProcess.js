@@ -1,12 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 
 import { LOOPBACK_HOST } from './loopbackServer.js';
 
-const ENTRY_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+const SERVER_DIRECTORY = new URL('../../server/', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', SERVER_DIRECTORY), 'utf8'));
+
+// Those of `npm start`. Node is spawned without npm, so that signals reach it.
+const NODE_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 async function waitForExit(child) {
   const [[exitCode], stderr] = await Promise.all([once(child, 'close'), text(child.stderr)]);
@@ -18,7 +22,8 @@ async function waitForExit(child) {
  * `environment`. Rejects if it exits before listening. `exit` resolves to `{ exitCode, stderr }`.
  */
 export async function startProxyProcess(environment) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: SERVER_DIRECTORY,
     env: { HOST: LOOPBACK_HOST, PORT: '0', ...environment },
   });
   const logReader = createInterface({ input: child.stdout });
