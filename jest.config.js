@@ -1,5 +1,7 @@
 // A zone with daylight saving time, so that date rules are tested across its transitions.
 process.env.TZ = 'Europe/Berlin';
+
+// The production entry is tested without a proxy URL, whatever the shell exports.
 delete process.env.EXPO_PUBLIC_PROXY_URL;
 
 // React Native packages ship untranspiled source, and the others are ES modules only.

@@ -15,7 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'Europe/Berlin',
-    // Without a GPU, Chromium's emulation of one is slower than its software renderer.
+    // Selects Chromium's software compositor, because a CI machine has no GPU.
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: { command: 'node test/servePreview.js', url: PREVIEW_URL, timeout: 600_000 },
