@@ -97,7 +97,7 @@ test.describe('a conversation of 10,000 messages', () => {
 
     await submitQuestion(page, 'And then?');
 
-    await expect(page.getByText(STUB_CHAT_TEXT)).toBeInViewport();
+    await expect(page.getByText(STUB_CHAT_TEXT)).toBeInViewport({ ratio: 0.99 });
     expect(stubProxy.requests[0].body.history.at(-1).text).toBe('Message 10000');
   });
 });

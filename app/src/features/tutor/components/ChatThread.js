@@ -21,7 +21,7 @@ export function ChatThread({ context, contextFields, starterQuestions }) {
 
   function submitQuestion(question) {
     sendQuestion({ proxyUrl, context, contextFields, question });
-    listRef.current?.scrollToEnd();
+    listRef.current?.scrollToEnd({ animated: false });
   }
 
   if (loadStatus === 'loading') return null;

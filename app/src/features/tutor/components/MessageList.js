@@ -9,8 +9,9 @@ import { showToast } from '../../../shared/services/toast';
 import { GUTTER, SPACING } from '../../../shared/styles';
 import { loadPreviousPage } from '../stores/conversationStore';
 
-// New messages scroll into view while the end is within half a viewport.
-const SCROLL_ANCHORING = { autoscrollToBottomThreshold: 0.5 };
+// New messages scroll into view while the end is within half a viewport. An animated scroll stops
+// short of the end when a reply arrives during it.
+const SCROLL_ANCHORING = { autoscrollToBottomThreshold: 0.5, animateAutoScrollToBottom: false };
 
 // Half of the default, because FlashList mounts every message in this range in one task.
 const DRAW_DISTANCE = 125;
