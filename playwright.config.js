@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/support/findChromium.js';
+import { LAUNCH_OPTIONS } from './test/support/launchOptions.js';
 import { PREVIEW_URL } from './test/support/previewServer.js';
 
 export default defineConfig({
@@ -15,8 +15,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'Europe/Berlin',
-    // Selects Chromium's software compositor, because a CI machine has no GPU.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      ...LAUNCH_OPTIONS,
+      // A test's page closes before optimized code repays its compilation.
+      args: [...LAUNCH_OPTIONS.args, '--js-flags=--no-turbofan --no-maglev'],
+    },
   },
   webServer: { command: 'node test/servePreview.js', url: PREVIEW_URL, timeout: 600_000 },
 });
