@@ -264,7 +264,7 @@ cards:
       That requires **at least 64 buckets**; a smaller table is resized instead. When a resize splits a tree, a part with 6 entries or fewer turns back into a list.
 
       The tree orders by hash, then `compareTo()`, giving O(log n) lookups. Keys with identical hashes that aren't `Comparable` still cost O(n).
-    source: 'JDK 25 source: java.util.HashMap (implementation notes, putVal, treeifyBin, UNTREEIFY_THRESHOLD, MIN_TREEIFY_CAPACITY); JDK 7u and Dragonwell 8 source: java.util.HashMap'
+    source: 'JDK 25 source: java.util.HashMap (implementation notes, putVal, treeifyBin, UNTREEIFY_THRESHOLD, MIN_TREEIFY_CAPACITY); JDK 7u and Dragonwell 8 source: java.util.HashMap; JDK 8 changeset: Handle Frequent HashMap Collisions with Balanced Trees'
 
   - id: load-factor-and-resizing
     title: Load factor and resizing

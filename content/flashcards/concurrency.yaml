@@ -25,7 +25,7 @@ cards:
       The usual fix breaks the last one: **acquire locks in one global order**, say the lower account ID first in a transfer. Failing that, use `tryLock()` with a timeout and back off.
 
       Avoid calling unknown code under a lock, and diagnose a hang with a thread dump.
-    source: 'The Java Tutorials: Deadlock; Lock Objects. JDK 25 Javadoc: java.lang.management.ThreadMXBean.findDeadlockedThreads. University of Illinois CS 341 Coursebook: Deadlock, Coffman Conditions (secondary source)'
+    source: 'SEI CERT C Coding Standard: CON35-C (the four conditions). SEI CERT Oracle Coding Standard for Java: LCK07-J (Ordered Locks, ReentrantLock). JDK 25 jcmd(1): Thread.print'
 
   - id: thread-vs-runnable
     title: Extending Thread vs implementing Runnable

@@ -65,7 +65,7 @@ cards:
       `final` prevents reassigning a variable, overriding a method or extending a class. `finally` runs whether or not its `try` throws.
 
       `finalize()` may run late or **never**. It was deprecated in Java 9 and marked for removal in Java 18. Release resources with try-with-resources, adding a `Cleaner` if you need a fallback.
-    source: 'JDK 17 and 25 Javadoc: java.lang.Object.finalize. The Java Tutorials: Writing Final Classes and Methods; The finally Block. Inside Java: Quality Outreach Heads-up, JDK 18: JEP 421'
+    source: 'JDK 17 and 25 Javadoc: java.lang.Object.finalize. The Java Tutorials: Writing Final Classes and Methods; The finally Block. Inside Java: Quality Outreach Heads-up, JDK 18: JEP 421. javac -Xlint:deprecation,removal with --release 17 and 18'
 
   - id: exception-propagation
     title: Exception propagation and stack traces
@@ -170,4 +170,4 @@ cards:
           return new InputStreamReader(
               in, StandardCharsets.UTF_8);
         }
-    source: 'JDK 25 Javadoc: java.io.InputStream, java.io.Reader, java.io.InputStreamReader. JDK 17 and 25 Javadoc: java.nio.charset.Charset.defaultCharset. JDK 22 Migration Guide: Be Aware Of The Default Charset'
+    source: 'JDK 25 Javadoc: java.io.InputStream, java.io.Reader, java.io.InputStreamReader. JDK 17 and 25 Javadoc: java.nio.charset.Charset.defaultCharset. JDK 22 Migration Guide: Be Aware Of The Default Charset. JDK 18 Migration Guide (Japanese edition): Significant Changes in JDK 18'

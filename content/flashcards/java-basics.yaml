@@ -116,7 +116,7 @@ cards:
         for (int i = 0; i < 1000; i++) {
           csv += i + ","; // copies csv
         }
-    source: 'JDK 25 Javadoc: java.lang.String, java.lang.invoke.StringConcatFactory; javac source: jvm.StringConcat'
+    source: 'JDK 25 Javadoc: java.lang.String, java.lang.invoke.StringConcatFactory; javac source: jvm.StringConcat, jvm.Target.hasStringConcatFactory'
 
   - id: why-string-is-immutable
     title: Why String is immutable

@@ -102,8 +102,8 @@ cards:
 
       G1 collects a set of regions at a time, aiming for pauses under 200 ms. ZGC works mostly alongside your threads, so its pauses don't grow with the heap. Parallel and Serial stop the application, using many threads or one.
 
-      G1 is the usual default, but check your container: given a single CPU, Java 17 to 25 pick Serial.
-    source: 'JDK 25 java(1): -XX:+UseG1GC, -XX:MaxGCPauseMillis, -XX:+UseZGC, -XX:+UseParallelGC, -XX:+UseSerialGC; -Xlog:gc on JDK 17 and 25'
+      G1 is the usual default, but check your container: before Java 27, a single CPU gets Serial.
+    source: 'JDK 25 java(1): -XX:+UseG1GC, -XX:MaxGCPauseMillis, -XX:+UseZGC, -XX:+UseParallelGC, -XX:+UseSerialGC; -Xlog:gc on JDK 17 and 25; dev.java: The G1 Garbage Collector (Introduction, on JEP 523)'
 
   - id: memory-leaks
     title: Memory leaks in Java

@@ -48,7 +48,7 @@ cards:
       **Java 21** also brought switch patterns, record patterns and sequenced collections.
 
       **Java 25** finalized scoped values, compact source files, module imports and statements before `super()`, and includes stream gatherers from 24. Structured concurrency is still a preview there.
-    source: 'JDK 25 source: javax.lang.model.SourceVersion, StructuredTaskScope; @since tags of ScopedValue, Gatherer and Executors.newVirtualThreadPerTaskExecutor'
+    source: 'JDK 25 source: javax.lang.model.SourceVersion, StructuredTaskScope; @since tags of ScopedValue, Gatherer and Executors.newVirtualThreadPerTaskExecutor; Eclipse Temurin Support: Release Roadmap'
 
   - id: pattern-matching
     title: Pattern matching for instanceof and switch
@@ -101,7 +101,7 @@ cards:
           exports com.shop.api;
           opens com.shop.model;
         }
-    source: 'JDK 25 Javadoc: java.lang.module package summary, java.lang.reflect.AccessibleObject.setAccessible'
+    source: 'JDK 25 Javadoc: java.lang.module package summary, java.lang.reflect.AccessibleObject.setAccessible; JDK 25 source: javax.lang.model.SourceVersion'
 
   - id: records
     title: Records
@@ -147,7 +147,7 @@ cards:
       By default there's about one carrier per processor, and a few pinned threads can stall the rest.
 
       In Java 21, blocking inside `synchronized` pins, hence the advice to use `ReentrantLock`. Java 24 fixed that. A native frame on the stack still pins; look for `jdk.VirtualThreadPinned` events in Flight Recorder.
-    source: 'JDK 25 Javadoc: java.lang.Thread (Virtual threads); source: jdk.internal.vm.Continuation.Pinned, jdk.internal.misc.Blocker, java.io.FileDescriptor.sync; lib/jfr/default.jfc; JEP 491 implementation review (excerpt); JDK-8338813; dev.java: Virtual Threads (Java 21)'
+    source: 'dev.java: Virtual Threads (Pinning, for Java 21); JEP 491 implementation review (excerpt); JDK 24 source: java.lang.VirtualThread; JDK 25 source: jdk.internal.vm.Continuation.Pinned; sleep() inside synchronized with one carrier on JDK 24'
 
   - id: record-patterns
     title: Record patterns
@@ -168,7 +168,7 @@ cards:
         }
       output: |
         7
-    source: 'JDK 25 Javadoc: java.lang.MatchException; javac source: comp.TransPatterns.unrollRecordPattern'
+    source: 'JDK 25 Javadoc: java.lang.MatchException; javac source: comp.TransPatterns.unrollRecordPattern, code.Source.Feature'
 
   - id: scopedvalue-vs-threadlocal
     title: ScopedValue vs ThreadLocal

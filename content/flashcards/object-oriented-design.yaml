@@ -164,7 +164,7 @@ cards:
       "Interfaces have no code" is outdated: default and static methods arrived in Java 8, private ones in Java 9. Their fields are still `public static final`, and their methods can't be protected or final.
 
       Start with an interface for the contract. Add an abstract class when implementations share state or a skeleton, as `AbstractMap` does for `Map`.
-    source: 'The Java Tutorials: Abstract Methods and Classes. JDK 25 source: com.sun.tools.javac.code.Source.Feature (PRIVATE_INTERFACE_METHODS)'
+    source: 'The Java Tutorials: Abstract Methods and Classes. JDK 25 source: com.sun.tools.javac.code.Source.Feature (PRIVATE_INTERFACE_METHODS). JDK 17 javac diagnostics with --release 7'
 
   - id: initialization-order
     title: Initialization order of a class and its instances

@@ -92,7 +92,7 @@ cards:
           @MockitoBean OrderService orders;
           @Autowired MockMvc mvc;
         }
-    source: 'Spring Framework 7.1.1 reference: @MockitoBean and @MockitoSpyBean, Context Caching; Spring Boot 3.5.16 Javadoc: MockBean; Mockito 5.24.0 Javadoc: MockitoExtension'
+    source: 'Spring Framework 7.1.1 reference: @MockitoBean and @MockitoSpyBean, Context Caching; Spring Boot 3.5.16 Javadoc: MockBean; Mockito 5.24.0 Javadoc: MockitoExtension; Spring Boot 3.4.0 and 4.0.0 source: MockBean (deprecated, then absent)'
 
   - id: embedded-web-servers
     title: Embedded web servers
@@ -184,7 +184,7 @@ cards:
       **Boot 4**, on Framework 7, still runs on Java 17. It splits auto-configuration into small modules, moves to Jackson 3 and JUnit 6, and gains built-in API versioning and retries.
 
       When upgrading, expect most Jackson imports to become `tools.jackson`. Undertow support and `@MockBean` are gone.
-    source: 'Spring Boot 4.2.1 reference: System Requirements, JSON; Spring Framework 7.1.1 reference: Spring Framework Overview, Resilience Features, API Versioning; Spring Boot 3.5.16 and 4.0.11 source: gradle.properties, module list'
+    source: 'Spring Boot 3.0.0, 4.0.0 and 4.2.1 reference: System Requirements; Spring Boot 4.0.0 reference: JSON; Spring Boot 3.0.0 source: spring-boot-dependencies; Spring Boot 4.0.0 source: gradle.properties, module list, spring-boot-jackson; Spring Framework 7.1.1 reference: Spring Framework Overview; @since tags of RequestMapping.version and Retryable'
 
   - id: what-springapplication-run-does
     title: What SpringApplication.run() does

@@ -141,7 +141,7 @@ cards:
       Plain Spring can resolve a setter or field cycle between singletons by injecting a half-initialized bean. Since Boot 2.6, even that is rejected by default.
 
       The real fix is in the design: move the shared logic into a third bean, or publish an event. `@Lazy` on one injection point gets you running but keeps the cycle.
-    source: 'Spring Framework 7.1.1 reference: Dependency Injection (Circular dependencies); Spring Framework 7.1.1 Javadoc: Lazy; Spring Boot 4.2.1 Javadoc: SpringApplication.setAllowCircularReferences'
+    source: 'Spring Framework 7.1.1 reference: Dependency Injection (Circular dependencies); Spring Framework 7.1.1 Javadoc: Lazy; Spring Boot 4.2.1 Javadoc: SpringApplication.setAllowCircularReferences; Spring Boot 2.5.0 and 2.6.0 source: SpringApplication'
 
   - id: bean-lifecycle
     title: The bean lifecycle

@@ -231,7 +231,7 @@ cards:
             rollbackFor = IOException.class)
         public void importOrders()
             throws IOException { }
-    source: 'Spring Framework 7.1.1 reference: Rolling Back a Declarative Transaction, Using @Transactional, Transaction Propagation; Spring Framework 7.1.1 source: TransactionAspectSupport.completeTransactionAfterThrowing'
+    source: 'Spring Framework 7.1.1 reference: Rolling Back a Declarative Transaction, Using @Transactional, Transaction Propagation; Spring Framework 7.1.1 source: TransactionAspectSupport.completeTransactionAfterThrowing; Spring Framework 7.1.1 Javadoc: EnableTransactionManagement.rollbackOn'
 
   - id: why-self-invocation-skips-the-proxy
     title: Why self-invocation skips the proxy

@@ -171,7 +171,7 @@ cards:
             return size() == 0;
           }
         }
-    source: 'JDK 25 Javadoc: java.lang.reflect.Method.isDefault; javac source: code.Source.Feature, comp.Check.checkDefaultMethodClashes'
+    source: 'JDK 25 Javadoc: java.lang.reflect.Method.isDefault; javac source: code.Source.Feature, comp.Check.checkDefaultMethodClashes; JDK 17 javac diagnostics with --release 7'
 
   - id: orelse-vs-orelseget
     title: orElse() vs orElseGet()
