@@ -8,6 +8,11 @@ if (!which.sync('javac', { nothrow: true })) {
 }
 
 if (!findChromium()) {
-  console.error('The tests need Chromium. Put "chromium" on PATH, or set CHROMIUM_PATH.');
+  const configuredPath = process.env.CHROMIUM_PATH;
+  console.error(
+    configuredPath
+      ? `The tests need Chromium, but CHROMIUM_PATH "${configuredPath}" is not an executable.`
+      : 'The tests need Chromium. Put "chromium" on PATH, or set CHROMIUM_PATH.',
+  );
   process.exitCode = 1;
 }

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { ContentError } from './ContentError.js';
-import { hashFiles, listFiles } from './fileHashes.js';
+import { hashFiles } from './fileHashes.js';
+import { listFiles } from './listFiles.js';
 import { CACHE_DIRECTORY, JAVA_DIRECTORY } from './paths.js';
 
 const JAVA_FILE_PATTERN = /\.java$/;

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parseDocument } from 'yaml';
+import { parse } from 'yaml';
 import { z } from 'zod';
 
 import { ContentError } from './ContentError.js';
@@ -15,7 +15,7 @@ function formatIssue(issue) {
 }
 
 /**
- * Reads the YAML file at `filePath` and returns it parsed by the zod `schema`. Throws a
+ * Reads the YAML or JSON file at `filePath` and returns it parsed by the zod `schema`. Throws a
  * ContentError with one line per fault, naming the file, the field and the value.
  */
 export async function loadSource(filePath, schema) {
@@ -23,10 +23,15 @@ export async function loadSource(filePath, schema) {
   const createError = (faults) =>
     new ContentError(faults.map((fault) => `${displayPath}: ${fault}`).join('\n'));
 
-  const document = parseDocument(await readFile(filePath, 'utf8'));
-  if (document.errors.length > 0) throw createError(document.errors.map((error) => error.message));
+  const text = await readFile(filePath, 'utf8');
+  let source;
+  try {
+    source = parse(text);
+  } catch (error) {
+    throw createError([error.message]);
+  }
 
-  const result = schema.safeParse(document.toJS(), { reportInput: true });
+  const result = schema.safeParse(source, { reportInput: true });
   if (!result.success) throw createError(result.error.issues.map(formatIssue));
   return result.data;
 }

@@ -8,6 +8,7 @@ import { describeAttempt, explainAnswer } from './scriptedHints.js';
 
 const SCRIPTED_NOTICE = 'This reply is scripted, because no AI model is connected.';
 const EXAMPLE_REQUEST = /\b(?:example|code|show)/i;
+const BLANK_REFERENCE = /\bblank #?(\d+)/i;
 
 function buildCardParagraphs({ question, card }) {
   return [
@@ -25,16 +26,25 @@ function describeBlank(blank, hintLevel) {
   return blank.explanation && `**Blank ${getBlankNumber(blank)}**: ${blank.explanation}`;
 }
 
-function buildProblemParagraphs({ question, problem, hintLevel }) {
-  const { approach, blanks } = problem;
-  const hiddenAnswers = getHiddenAnswers(problem, hintLevel);
-  const passages = [
+function listPassages({ question, problem: { approach, blanks }, hintLevel }) {
+  const blankNumber = Number(question.match(BLANK_REFERENCE)?.[1]);
+  const namedBlank = blanks.find((blank) => getBlankNumber(blank) === blankNumber);
+  if (namedBlank) return [describeBlank(namedBlank, hintLevel)];
+
+  return [
     approach?.concept,
     approach && describeComplexity(approach),
     ...blanks.map((blank) => describeBlank(blank, hintLevel)),
-  ].filter((passage) => passage && !containsAnyAnswer(passage, hiddenAnswers));
+  ];
+}
 
-  return [findRelevantPassage(passages, question), describeAttempt(blanks)];
+function buildProblemParagraphs({ question, problem, hintLevel }) {
+  const hiddenAnswers = getHiddenAnswers(problem, hintLevel);
+  const passages = listPassages({ question, problem, hintLevel }).filter(
+    (passage) => passage && !containsAnyAnswer(passage, hiddenAnswers),
+  );
+
+  return [findRelevantPassage(passages, question), describeAttempt(problem.blanks)];
 }
 
 /** Returns the point of the card or problem in `request` that is closest to its question. */

@@ -46,7 +46,7 @@ export async function startDevProxy({ port, environment }) {
   const settings = parseServerSettings(environment);
   const { tutorModel, description } = selectTutor(environment);
   const app = createApp({ tutorModel, settings, logger });
-  const handleCors = cors({ exposedHeaders: ['Retry-After'] });
+  const handleCors = cors();
 
   const server = await startHttpServer(
     (request, response) => handleCors(request, response, () => app(request, response)),

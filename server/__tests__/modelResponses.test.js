@@ -35,6 +35,7 @@ it.each([
 it.each([
   ['the refusal field', null, { refusal: 'I cannot help with that.' }],
   ['the refusal marker', '**REFILL_OFF_TOPIC**', {}],
+  ['the escaped refusal marker', 'REFILL\\_OFF\\_TOPIC', {}],
   ['a content filter', '', { finishReason: 'content_filter' }],
 ])('returns refused for %s', async (_description, content, options) => {
   const { response } = await requestHintWithResponder((reply) =>

@@ -2,10 +2,10 @@ import express from 'express';
 import { execSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-import { startLoopbackServer } from './loopbackServer.js';
+import { LOOPBACK_HOST, startLoopbackServer } from './loopbackServer.js';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
-export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 
 /** Exports the preview in production mode with `exportFlags`, and resolves to its loopback server. */
 export async function startPreviewServer(exportFlags = '') {

@@ -28,3 +28,7 @@ it('reports every invalid field', async () => {
 it('names the file and the line of a YAML error', async () => {
   await expect(loadYaml('title: A\ntitle: B')).rejects.toThrow(/plan\.yaml: .* at line 2/);
 });
+
+it('names the file of unquoted bold text, which YAML reads as an alias', async () => {
+  await expect(loadYaml('title: **Plan**')).rejects.toThrow(/plan\.yaml: Unresolved alias/);
+});

@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ContentError } from '../ContentError.js';
-import { listFiles } from '../fileHashes.js';
+import { listFiles } from '../listFiles.js';
 import { loadSource } from '../loadSource.js';
 import { CONTENT_DIRECTORY } from '../paths.js';
 import { problemSchema } from './problemSchema.js';
+import { syllabusSchema } from './syllabusSchema.js';
 
 /**
  * Merges each syllabus entry in `contentDirectory` with its YAML source. Returns the valid
@@ -13,7 +13,7 @@ import { problemSchema } from './problemSchema.js';
  */
 export async function loadProblems(contentDirectory = CONTENT_DIRECTORY) {
   const problemsDirectory = path.join(contentDirectory, 'problems');
-  const syllabus = JSON.parse(await readFile(path.join(contentDirectory, 'syllabus.json'), 'utf8'));
+  const syllabus = await loadSource(path.join(contentDirectory, 'syllabus.json'), syllabusSchema);
   const fileNames = await listFiles(problemsDirectory, /\.yaml$/);
   const unlistedIds = new Set(fileNames.map((fileName) => path.basename(fileName, '.yaml')));
 

@@ -39,7 +39,7 @@ function formatReturnValue(step) {
 /** Returns `[kind, firstLine, lastLine]`, followed by the condition's or the returned value. */
 function encodeAction(step) {
   const action = [step.kind, step.statement.firstLine, step.statement.lastLine];
-  if (step.isTrue !== undefined) return [...action, String(step.isTrue)];
+  if (step.conditionValue !== undefined) return [...action, String(step.conditionValue)];
   if (step.returnValue !== undefined) return [...action, formatReturnValue(step)];
   return action;
 }

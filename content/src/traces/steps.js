@@ -68,8 +68,10 @@ export function createSteps(code, events) {
     call.loops = advanceLoops(call.loops, statement, nextStatement);
     // The header of a constructor runs only the implicit super().
     if (!statement.declaredMethod) {
-      const isTrue = statement.isCondition ? isInBlock(nextStatement, statement) : undefined;
-      addStep(retainBlockVariables(event, call), { kind: 'line', statement, isTrue });
+      const conditionValue = statement.isCondition
+        ? isInBlock(nextStatement, statement)
+        : undefined;
+      addStep(retainBlockVariables(event, call), { kind: 'line', statement, conditionValue });
     }
     call.statement = nextStatement;
     call.variables = frame.variables;

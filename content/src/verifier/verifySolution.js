@@ -1,9 +1,14 @@
 import { runPrograms } from './runPrograms.js';
+import { getCompileReason } from '../outcomes/compileReason.js';
 import { formatInput, formatResult } from '../problems/displayValues.js';
 import { getAnswers } from '../problems/template.js';
 
 const SOLUTION_STEP_LIMIT = 1_000_000;
 const MAX_ACTUAL_LENGTH = 1_000;
+
+function describeCompileError(diagnostic) {
+  return `code: does not compile at line ${diagnostic}\n  ${getCompileReason(diagnostic)}`;
+}
 
 function describeTestFailure(problem, failure) {
   const test = problem.tests[failure.testIndex];
@@ -30,7 +35,6 @@ export async function verifySolution(workerPool, problem) {
     tests: problem.tests.map((test) => ({ ...test, stepLimit: SOLUTION_STEP_LIMIT })),
     maxFailureCount: problem.tests.length,
   });
-  if (diagnostic)
-    return { faults: [`code: does not compile at line ${diagnostic}`], stepCounts: [] };
+  if (diagnostic) return { faults: [describeCompileError(diagnostic)], stepCounts: [] };
   return { faults: failures.map((failure) => describeTestFailure(problem, failure)), stepCounts };
 }

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-const PROBLEMS_URL = new URL('../../../app/src/assets/content/problems.json', import.meta.url);
+import { PROBLEMS } from '../../../test/support/content.js';
 
 function pickRequestFields({ title, statement, codeTemplate, blanks, approach }) {
   return { title, statement, codeTemplate, blanks, approach };
@@ -11,6 +9,6 @@ function getJsonByteCount(value) {
 }
 
 /** Every problem that ships with the app, as a request carries it, from smallest to largest. */
-export const BUNDLED_PROBLEMS = JSON.parse(readFileSync(PROBLEMS_URL, 'utf8'))
-  .map(pickRequestFields)
-  .sort((a, b) => getJsonByteCount(a) - getJsonByteCount(b));
+export const BUNDLED_PROBLEMS = PROBLEMS.map(pickRequestFields).sort(
+  (a, b) => getJsonByteCount(a) - getJsonByteCount(b),
+);

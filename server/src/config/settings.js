@@ -9,7 +9,11 @@ const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
 const requiredSettingSchema = z.string({
   error: 'must be set in the environment or in server/.env',
 });
-const requestLimitSchema = z.coerce.number().int().positive();
+const wholeNumberSchema = z
+  .string()
+  .regex(/^\d+$/, { error: ({ input }) => `must be a whole number, received "${input}"` })
+  .transform(Number);
+const requestLimitSchema = wholeNumberSchema.pipe(z.number().positive());
 
 const modelSettingsSchema = z.object({
   MODEL_BASE_URL: requiredSettingSchema.pipe(
@@ -21,8 +25,8 @@ const modelSettingsSchema = z.object({
 
 const serverSettingsSchema = z.object({
   HOST: z.string().optional(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
-  TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  PORT: wholeNumberSchema.pipe(z.number().max(65_535)).default(8787),
+  TRUST_PROXY_HOPS: wholeNumberSchema.default(0),
   DAILY_LIMIT_PER_INSTALL: requestLimitSchema.default(200),
   DAILY_LIMIT_PER_ADDRESS: requestLimitSchema.default(2000),
   DAILY_LIMIT_TOTAL: requestLimitSchema.default(20_000),

@@ -24,8 +24,10 @@ export function parseCompletion(completion) {
 
   const [{ finish_reason: finishReason, message }] = data.choices;
   const text = (message.content ?? '').replace(REASONING_BLOCK, '').trim();
+  // Markdown may escape the marker's underscores.
+  const hasRefusalMarker = text.replaceAll('\\_', '_').includes(REFUSAL_MARKER);
 
-  if (message.refusal || finishReason === 'content_filter' || text.includes(REFUSAL_MARKER)) {
+  if (message.refusal || finishReason === 'content_filter' || hasRefusalMarker) {
     throw new ProxyError('refused', 'Model refused the request');
   }
   if (finishReason !== 'stop') {

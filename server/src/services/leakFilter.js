@@ -1,10 +1,11 @@
 import { HINT_LEVELS } from '../config/hintLevels.js';
 import { normalizeCharacters } from '../utils/normalizeCharacters.js';
+import { normalizeLatex } from '../utils/normalizeLatex.js';
 import { normalizeMarkdown } from '../utils/normalizeMarkdown.js';
 import { tokenizeJava } from '../utils/tokenizeJava.js';
 
 function getNormalizedTokens(text) {
-  return tokenizeJava(normalizeMarkdown(normalizeCharacters(text)).toLowerCase());
+  return tokenizeJava(normalizeMarkdown(normalizeLatex(normalizeCharacters(text))).toLowerCase());
 }
 
 function matchesAtIndex(textTokens, answerTokens, startIndex) {
@@ -26,7 +27,7 @@ function containsSequence(textTokens, answerTokens) {
 
 /**
  * Returns whether `text` contains the Java token sequence of any of `answers`, regardless of
- * whitespace, letter case, Unicode operators and quotes, HTML entities, and Markdown syntax.
+ * whitespace, letter case, Unicode operators and quotes, HTML entities, LaTeX and Markdown.
  */
 export function containsAnyAnswer(text, answers) {
   const textTokens = getNormalizedTokens(text);

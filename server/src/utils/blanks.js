@@ -6,7 +6,7 @@ export function getBlankNumber(blank) {
 /** Returns `empty`, `correct` or `wrong`, comparing `filledToken` with `answer` as the app does. */
 export function getBlankStatus({ answer, filledToken }) {
   if (!filledToken) return 'empty';
-  return filledToken.trim() === answer.trim() ? 'correct' : 'wrong';
+  return filledToken === answer ? 'correct' : 'wrong';
 }
 
 /** Returns the first wrong or empty element of `blanks`, or undefined when all are correct. */

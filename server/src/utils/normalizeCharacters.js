@@ -1,7 +1,11 @@
 import { decodeHTMLStrict } from 'entities';
 
+import { BOUNDARY_TOKEN } from './tokenizeJava.js';
+
 const ASCII_REPLACEMENTS = [
   [/\p{Default_Ignorable_Code_Point}/gu, ''],
+  // An em dash is punctuation, unless a number follows it.
+  [/—(?!\s*\d)/g, BOUNDARY_TOKEN],
   [/\p{Dash}/gu, '-'],
   [/[×·⋅∗]/g, '*'],
   [/[÷∕⁄]/g, '/'],

@@ -1,5 +1,4 @@
-// No Java expression contains this token, so no match can span it.
-const BOUNDARY_TOKEN = ' ¶ ';
+import { BOUNDARY_TOKEN } from './tokenizeJava.js';
 
 const CODE_BLOCK_OR_BULLET = /(```.*?```)|^ {0,3}[-+*] /gms;
 const SENTENCE_PERIOD = /(?<=\S)\.(?=[*_]{0,3}\s+(?:[`*_]|\p{Lu}(?!\p{Lu})))/gu;

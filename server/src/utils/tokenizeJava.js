@@ -1,3 +1,6 @@
+/** No Java expression contains this token, so no match can span it. */
+export const BOUNDARY_TOKEN = ' ¶ ';
+
 const DECIMAL_LITERAL = /\d+\.\d+/u;
 const WORD = /[\p{L}\p{N}_$]+/u;
 // `*` is always its own token, even before `=`, because it may be a Markdown emphasis mark.

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { DEV_PROXY_PORT } from '../../../dev/proxy/port.js';
+import { LOOPBACK_HOST } from '../loopbackServer.js';
 import { startStubProxy } from '../stubProxy.js';
 
 export { expect };
@@ -18,7 +19,7 @@ export const test = baseTest.extend({
       if (message.type() === 'error') errors.push(message.text());
     });
     await page.route(
-      (url) => url.hostname !== '127.0.0.1',
+      (url) => url.hostname !== LOOPBACK_HOST,
       (route) => {
         externalUrls.push(route.request().url());
         return route.abort();
@@ -42,7 +43,7 @@ export const test = baseTest.extend({
 
 /** Sends the requests that `page` makes to the dev proxy's port to `proxyUrl` instead. */
 export function routeProxyRequests(page, proxyUrl) {
-  return page.route(`http://127.0.0.1:${DEV_PROXY_PORT}/*`, (route) =>
+  return page.route(`http://${LOOPBACK_HOST}:${DEV_PROXY_PORT}/*`, (route) =>
     route.continue({ url: proxyUrl + new URL(route.request().url()).pathname }),
   );
 }

@@ -42,3 +42,13 @@ it('reports the file, the field and the value of an invalid source', async () =>
     /array-sum\.yaml: judge\.comparator: .*\(value: "sorted"\)$/,
   );
 });
+
+it('rejects an invalid syllabus entry with its field and value', async () => {
+  const directory = await createDirectory({
+    'syllabus.json': JSON.stringify([{ ...SYLLABUS_ENTRY, difficulty: 'Easy' }]),
+  });
+
+  await expect(loadProblems(directory)).rejects.toThrow(
+    /syllabus\.json: \[0\]\.difficulty: .*\(value: "Easy"\)$/,
+  );
+});

@@ -25,8 +25,9 @@ function getLabel(node, nodes) {
     return String(key).replaceAll("'", '');
   }
   // The values of a graph are distinct, so a repeated one is a copy.
-  const isCopy = node.shape === 'graph' && nodes.find(({ data }) => data === node.data) !== node;
-  return isCopy ? `${node.data}'` : node.data;
+  const isCopy =
+    node.shape === 'graph' && nodes.find(({ valueText }) => valueText === node.valueText) !== node;
+  return isCopy ? `${node.valueText}'` : node.valueText;
 }
 
 /**
@@ -40,7 +41,14 @@ export function findNodes(heap) {
     const literals = Object.values(object.fields).filter((value) => typeof value === 'string');
     const isTerminal = shape === 'trie' && literals.includes('true');
     const links = getLinks(object.fields, heap);
-    return { id, shape, signature: object.signature, data: literals.join(':'), links, isTerminal };
+    return {
+      id,
+      shape,
+      signature: object.signature,
+      valueText: literals.join(':'),
+      links,
+      isTerminal,
+    };
   });
   return new Map(nodes.map((node) => [node.id, { ...node, label: getLabel(node, nodes) }]));
 }

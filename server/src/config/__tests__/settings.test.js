@@ -22,6 +22,12 @@ describe('parseServerSettings', () => {
     });
   });
 
+  it('quotes a value that is not a number', () => {
+    expect(() => parseServerSettings({ DAILY_LIMIT_TOTAL: '20,000' })).toThrow(
+      'DAILY_LIMIT_TOTAL: must be a whole number, received "20,000"',
+    );
+  });
+
   it.each([
     ['PORT', '70000'],
     ['TRUST_PROXY_HOPS', 'true'],

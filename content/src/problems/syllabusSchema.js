@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+const textSchema = z.string().min(1);
+
+/** The shape of content/syllabus.json. */
+export const syllabusSchema = z.array(
+  z.strictObject({
+    id: textSchema,
+    day: z.int().positive(),
+    topic: textSchema,
+    difficulty: z.enum(['easy', 'medium', 'hard']),
+    title: textSchema,
+    signature: textSchema,
+  }),
+);
