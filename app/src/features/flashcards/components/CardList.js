@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardListItem } from './CardListItem';
@@ -14,6 +15,8 @@ const MOUNTED_SCREEN_COUNT = 3;
 export function CardList({ cards, terms }) {
   const listRef = useRef(null);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const paddingBottom = Math.max(bottom, keyboardHeight) + SPACING.xs;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -37,7 +40,7 @@ export function CardList({ cards, terms }) {
       windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xs }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
 }

@@ -68,7 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
     color: colors.heading,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

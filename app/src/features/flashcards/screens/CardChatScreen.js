@@ -7,5 +7,5 @@ import { findCard } from '../services/cardCatalog';
 export function CardChatScreen() {
   const { cardId } = useLocalSearchParams();
   const card = findCard(cardId);
-  return card ? <CardChat key={card.id} card={card} /> : <NotFoundScreen />;
+  return card ? <CardChat card={card} /> : <NotFoundScreen />;
 }

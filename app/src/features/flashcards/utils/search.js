@@ -13,27 +13,45 @@ function getHeading(card) {
   return `${card.title} ${card.topic}`;
 }
 
+// Puts a space before each word, and before each part of a camelCase word.
+function separateWords(text) {
+  const camelCaseParts = text.replace(/([a-z])([A-Z])/g, '$1 $2');
+  return ` ${text} ${camelCaseParts}`.replace(/\W/g, ' ');
+}
+
 /** Returns the lowercase text of `card` that `searchEntries` matches. */
 export function createSearchEntry(card) {
+  const fullText = `${getHeading(card)} ${getPlainBody(card)}`;
   return {
     card,
+    kind: getStem(card.kind),
     title: card.title.toLowerCase(),
     heading: getHeading(card).toLowerCase(),
-    fullText: `${getHeading(card)} ${card.kind} ${getPlainBody(card)}`.toLowerCase(),
+    fullText: fullText.toLowerCase(),
+    words: separateWords(fullText).toLowerCase(),
   };
 }
 
-/** Returns the cards of the `entries` that contain all of `terms`: by rank, then shortest title. */
+/**
+ * Returns the cards of the `entries` that contain all of `terms`: those in which each term starts a
+ * word first, then by rank, then by shortest title.
+ */
 export function searchEntries(entries, terms) {
   if (terms.length === 0) return [];
 
   const stems = terms.map(getStem);
   return entries
-    .filter(({ fullText }) => stems.every((stem) => fullText.includes(stem)))
-    .map((entry) => ({ card: entry.card, rank: getRank(entry, stems) }))
+    .filter(({ kind, fullText }) => stems.every((stem) => stem === kind || fullText.includes(stem)))
+    .map((entry) => ({
+      card: entry.card,
+      startsWords: stems.every((stem) => entry.words.includes(` ${stem}`)),
+      rank: getRank(entry, stems),
+    }))
     .sort(
       (first, second) =>
-        first.rank - second.rank || first.card.title.length - second.card.title.length,
+        second.startsWords - first.startsWords ||
+        first.rank - second.rank ||
+        first.card.title.length - second.card.title.length,
     )
     .map(({ card }) => card);
 }

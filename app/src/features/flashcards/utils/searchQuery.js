@@ -1,4 +1,17 @@
-const STOP_WORDS = ['a', 'an', 'and', 'are', 'between', 'difference', 'is', 'the', 'vs', 'what'];
+const STOP_WORDS = [
+  'a',
+  'an',
+  'and',
+  'are',
+  'between',
+  'difference',
+  'is',
+  'the',
+  'versus',
+  'vs',
+  'vs.',
+  'what',
+];
 
 /**
  * Splits `query` into lowercase terms. The curly quotes of phone keyboards become straight, and a

@@ -26,6 +26,7 @@ describe('searching the bundled cards', () => {
     ['deadlocks', 'Deadlock and how to prevent it'],
     ['what is a bean?', 'Bean scopes'],
     ['difference between hashmap and hashtable', 'HashMap vs Hashtable'],
+    ['hashmap vs. hashtable', 'HashMap vs Hashtable'],
     ['? extends', '? extends T vs ? super T'],
     ['==', '== vs equals()'],
     ['equals(', '== vs equals()'],
@@ -64,6 +65,22 @@ describe('searchEntries', () => {
     ];
 
     expect(searchIds(cards, 'stream')).toEqual(['title', 'topic', 'body']);
+  });
+
+  it.each(['A lock.', 'A ReentrantLock.'])('ranks "%s" over a match inside a word', (body) => {
+    const cards = [
+      { id: 'inside', title: 'Text blocks' },
+      { id: 'start', body },
+    ];
+
+    expect(searchIds(cards, 'lock')).toEqual(['start', 'inside']);
+  });
+
+  it.each([
+    ['internals', ['card']],
+    ['intern', []],
+  ])('matches the kind "internals" with the query "%s" as %j', (query, expectedIds) => {
+    expect(searchIds([{ id: 'card', kind: 'internals' }], query)).toEqual(expectedIds);
   });
 
   it.each(['**', '`'])('does not match the Markdown mark %s', (query) => {
