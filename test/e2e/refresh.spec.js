@@ -6,6 +6,7 @@ import {
   waitForStationaryCard,
 } from '../support/browser/feedActions.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { prepareDrag } from '../support/browser/touch.js';
 import { createTrickyReviews, FIRST_CARDS, LONGEST_CARD } from '../support/flashcards.js';
 
 function getLastText(page) {
@@ -31,6 +32,29 @@ test('finishes a session with touch swipes while offline', async ({ page, contex
   await expect(page.getByText('Session complete')).toBeVisible();
   await expect(page.getByLabel('5 cards seen')).toBeVisible();
 });
+
+for (const { distance, position } of [
+  { distance: 250, position: '1 of 10' },
+  { distance: 550, position: '2 of 10' },
+]) {
+  test(`stops at ${position} after a drag of ${distance} dp that ends at rest`, async ({
+    page,
+  }) => {
+    await openApp(page, { route: '/refresh/feed' });
+    await waitForStationaryCard(page);
+    const sendDrag = await prepareDrag(page, {
+      x: 195,
+      y: 650,
+      offsetY: -distance,
+      restFrameCount: 20,
+    });
+
+    await sendDrag();
+
+    await expect(getCurrentCard(page)).toBeInViewport({ ratio: 0.99 });
+    await expect(page.getByText(position)).toBeVisible();
+  });
+}
 
 test('counts no further card as seen when the window grows', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 500 });
@@ -82,7 +106,7 @@ test.describe('the longest card at 320×568', () => {
     await expect(page.getByLabel('1 card seen')).toBeVisible();
   });
 
-  test('gives way to the next card with the Next button', async ({ page }) => {
+  test('advances to the next card with the Next button', async ({ page }) => {
     await tapButton(page, 'Next');
 
     await expect(page.getByText('2 of 10')).toBeVisible();

@@ -1,7 +1,5 @@
 import { tapButton } from './actions.js';
-
-const SWIPE_STEP_COUNT = 8;
-const FRAME_SECONDS = 0.016;
+import { prepareDrag } from './touch.js';
 
 /** Starts a session of `sessionLength` cards from Refresh Setup. */
 export async function startRefreshSession(page, sessionLength) {
@@ -34,22 +32,5 @@ export async function swipeUp(page) {
 export async function prepareSwipeUp(page) {
   await waitForStationaryCard(page);
   const { x, y, width, height } = await getCurrentCard(page).boundingBox();
-  const getPoint = (progress) => ({ x: x + width / 2, y: y + height * (0.75 - progress / 2) });
-
-  const client = await page.context().newCDPSession(page);
-  // Explicit timestamps keep the velocity independent of the machine's load.
-  let timestamp = Date.now() / 1000;
-  function dispatchTouch(type, touchPoints) {
-    timestamp += FRAME_SECONDS;
-    return client.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-  }
-
-  return async function sendSwipe() {
-    await dispatchTouch('touchStart', [getPoint(0)]);
-    for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-      await dispatchTouch('touchMove', [getPoint(step / SWIPE_STEP_COUNT)]);
-    }
-    await dispatchTouch('touchEnd', []);
-    await client.detach();
-  };
+  return prepareDrag(page, { x: x + width / 2, y: y + height * 0.75, offsetY: -height / 2 });
 }
