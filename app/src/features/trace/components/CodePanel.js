@@ -13,7 +13,7 @@ export function CodePanel({ code, firstLine, lastLine, children }) {
 
   return (
     <CodeSurface style={styles.panel}>
-      <AutoScrollView tabIndex={0} contentStyle={styles.lines}>
+      <AutoScrollView contentStyle={styles.lines}>
         {lines.map((line, index) => (
           <TraceLine
             key={index}

@@ -1,35 +1,31 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { CodePanel } from './CodePanel';
 import { PlaybackControls } from './PlaybackControls';
-import { FinalStepStatus, StepStatus } from './StepStatus';
-import { ValuesPanel } from './ValuesPanel';
-import { GUTTER, SPACING } from '../../../shared/styles';
+import { TracePanels } from './TracePanels';
 import { usePlayback } from '../hooks/usePlayback';
 import { getTrace } from '../services/traceCatalog';
 import { getSolutionCode } from '../utils/solutionCode';
+import { formatStepAnnouncement } from '../utils/stepText';
 
 /** Steps through the recorded run of the solution of `problem`. */
 export function TracePlayer({ problem }) {
   const trace = useMemo(() => getTrace(problem.id), [problem]);
-  const code = getSolutionCode(problem);
+  const code = useMemo(() => getSolutionCode(problem), [problem]);
   const stepCount = trace.steps.length;
   const { stepIndex, isPlaying, actions } = usePlayback(stepCount);
-  const step = trace.steps[stepIndex];
+  // The controls update first. The panels follow, and skip the steps that a fast drag passes.
+  const step = useDeferredValue(trace.steps[stepIndex]);
+
+  useEffect(() => {
+    // Playback advances faster than a screen reader speaks.
+    if (isPlaying) return;
+    AccessibilityInfo.announceForAccessibility(formatStepAnnouncement({ code, trace, step }));
+  }, [isPlaying, code, trace, step]);
 
   return (
     <>
-      <View style={styles.panels}>
-        <CodePanel code={code} firstLine={step.firstLine} lastLine={step.lastLine}>
-          {stepIndex === stepCount - 1 ? (
-            <FinalStepStatus step={step} output={trace.output} />
-          ) : (
-            <StepStatus step={step} />
-          )}
-        </CodePanel>
-        <ValuesPanel trace={trace} step={step} />
-      </View>
+      <TracePanels code={code} trace={trace} step={step} />
       <PlaybackControls
         stepIndex={stepIndex}
         stepCount={stepCount}
@@ -39,7 +35,3 @@ export function TracePlayer({ problem }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  panels: { flex: 1, gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-});

@@ -58,7 +58,7 @@ export function ValuesPanel({ trace, step }) {
   return (
     <Card style={styles.card}>
       {trace.hasCallStack && <CallStack callStack={step.callStack} />}
-      <AutoScrollView tabIndex={0} contentStyle={styles.content}>
+      <AutoScrollView contentStyle={styles.content}>
         <View style={styles.structures}>{structures.map(renderSlot)}</View>
         {scalars.length > 0 && <View style={styles.scalars}>{scalars.map(renderSlot)}</View>}
         <TraceInput input={trace.input} />

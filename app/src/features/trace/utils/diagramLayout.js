@@ -69,8 +69,8 @@ function getMargins(slot, nodes, nodeWidth) {
 }
 
 /**
- * Returns the geometry of the diagram `slot` at `width`. It fits every value of the slot, so that
- * `getCenter` maps a column and a row to the same point at every step.
+ * Returns the geometry of the diagram `slot` within `width`. It fits every value of the slot, so
+ * that `getCenter` maps a column and a row to the same point at every step.
  */
 export function getDiagramLayout(slot, width) {
   const style = STYLE_BY_KIND[slot.kind];
@@ -88,7 +88,7 @@ export function getDiagramLayout(slot, width) {
 
   const freeWidth = width - margins.left - margins.right - nodeWidth;
   const columnPitch = Math.min(style.maxColumnPitch, freeWidth / lastColumn);
-  const left = margins.left + nodeWidth / 2 + (freeWidth - columnPitch * lastColumn) / 2;
+  const left = margins.left + nodeWidth / 2;
 
   const hasArc = diagrams.some((diagram) =>
     diagram.edges.some((edge) => isArc(edge, diagram.nodes)),
@@ -98,6 +98,7 @@ export function getDiagramLayout(slot, width) {
   const top = Math.max(margins.top, hasArc ? ARC_MARGIN : 0) + NODE_HEIGHT / 2;
 
   return {
+    width: left + lastColumn * columnPitch + nodeWidth / 2 + margins.right,
     height: top + lastRow * rowPitch + NODE_HEIGHT / 2 + margins.bottom,
     nodeWidth,
     fixedNodes: style.hasMovingNodes ? [] : [...nodeByPosition.values()],

@@ -3,7 +3,7 @@ import { isArc, NODE_HEIGHT } from './diagramLayout';
 const ARROW_GAP = 3;
 const ARROWHEAD_LENGTH = 5.5;
 const ARROWHEAD_ANGLE = Math.PI / 5;
-const LANE_WIDTH = 10;
+const PARALLEL_EDGE_GAP = 10;
 const ARC_INSET = 6;
 const ARC_BASE_HEIGHT = 14;
 const ARC_HEIGHT_PER_COLUMN = 4;
@@ -17,14 +17,16 @@ function movePoint({ x, y }, angle, distance) {
 }
 
 /** Edges between the same two nodes run side by side, with back links at the bottom. */
-function getLaneOffset(edge, edges) {
+function getParallelEdgeOffset(edge, edges) {
   const ends = [edge.source, edge.target];
-  const lanes = edges
+  const parallelEdges = edges
     .filter(({ source, target }) => ends.includes(source) && ends.includes(target))
     .sort((first, second) => first.isBackLink - second.isBackLink);
   const { source, target } = edge;
   const direction = Math.sign(target.column - source.column || target.row - source.row);
-  return direction * (lanes.indexOf(edge) - (lanes.length - 1) / 2) * LANE_WIDTH;
+  return (
+    direction * (parallelEdges.indexOf(edge) - (parallelEdges.length - 1) / 2) * PARALLEL_EDGE_GAP
+  );
 }
 
 function getLineCurve(edge, edges, { getCenter, nodeWidth, hasArrows }) {
@@ -32,10 +34,10 @@ function getLineCurve(edge, edges, { getCenter, nodeWidth, hasArrows }) {
   const ellipseRadius =
     0.5 / Math.hypot(Math.cos(angle) / nodeWidth, Math.sin(angle) / NODE_HEIGHT);
   const inset = ellipseRadius + (hasArrows ? ARROW_GAP : 0);
-  const laneOffset = getLaneOffset(edge, edges);
-  const getLanePoint = (node) => movePoint(getCenter(node), angle + Math.PI / 2, laneOffset);
-  const start = movePoint(getLanePoint(edge.source), angle, inset);
-  return { start, control: start, end: movePoint(getLanePoint(edge.target), angle, -inset) };
+  const edgeOffset = getParallelEdgeOffset(edge, edges);
+  const getOffsetCenter = (node) => movePoint(getCenter(node), angle + Math.PI / 2, edgeOffset);
+  const start = movePoint(getOffsetCenter(edge.source), angle, inset);
+  return { start, control: start, end: movePoint(getOffsetCenter(edge.target), angle, -inset) };
 }
 
 /** An arc runs on the side of the row that has no markers. */

@@ -15,7 +15,7 @@ const EMPTY_CELL = { text: '', status: 'empty' };
 
 /**
  * The `cells` of `slot`, each `{ text, status, names, index }`, or undefined outside its scope. It
- * reserves room for all of `textLists` and for `captionLineCount` lines, so no step resizes it.
+ * reserves space for all of `textLists` and for `captionLineCount` lines, so no step resizes it.
  */
 export function CellRow({ slot, note, cells, textLists, captionLineCount, width, fontScale }) {
   const cellWidths = useMemo(
@@ -48,7 +48,7 @@ export function CellRow({ slot, note, cells, textLists, captionLineCount, width,
   );
 }
 
-/** Without a `status`, the column only reserves its room. */
+/** Without a `status`, the column is an empty box of the same size. */
 const CellColumn = memo(function CellColumn({ markerText, index, minHeight, fontScale, ...cell }) {
   const hasCaption = markerText !== '' || index !== undefined;
 

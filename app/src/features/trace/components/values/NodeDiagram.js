@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { DiagramNode } from './DiagramNode';
@@ -12,7 +13,7 @@ import { getEdgePath } from '../../utils/edgePath';
 import { getMarkerNames } from '../../utils/markers';
 
 /** Every list, tree, trie or graph node in reach, drawn once, with the variables that point to it. */
-export function NodeDiagram({ slot, state, previousState, width }) {
+export function NodeDiagram({ slot, state, previousState, width, fontScale }) {
   const { colors } = usePalette();
   const layout = useMemo(() => getDiagramLayout(slot, width), [slot, width]);
   const diagram = getDiagramState(slot, state, previousState);
@@ -32,34 +33,41 @@ export function NodeDiagram({ slot, state, previousState, width }) {
         </AppText>
       }
     >
-      <Svg width={width} height={layout.height}>
-        {diagram.edges.map((edge) => (
-          <Path
-            key={edge.key}
-            d={getEdgePath(edge, diagram, layout)}
-            fill="none"
-            stroke={edge.isNew ? colors.warningBorder : colors.textMuted}
-            strokeWidth={edge.isNew ? 2.25 : 1.25}
-            strokeOpacity={edge.isBackLink && !edge.isNew ? 0.5 : 1}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
-        {[...getVacantNodes(diagram, layout), ...diagram.nodes].map((node) => (
-          <DiagramNode
-            key={node.id}
-            {...layout.getCenter(node)}
-            width={layout.nodeWidth}
-            cornerRadius={layout.cornerRadius}
-            label={node.label}
-            status={node.status}
-            isTerminal={node.isTerminal}
-          />
-        ))}
-        {diagram.nodes.map((node) => (
-          <PointerLabels key={node.id} node={node} layout={layout} />
-        ))}
-      </Svg>
+      {/* It scrolls at a font scale that makes it wider than the panel. */}
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.content}>
+        <Svg
+          width={layout.width * fontScale}
+          height={layout.height * fontScale}
+          viewBox={`0 0 ${layout.width} ${layout.height}`}
+        >
+          {diagram.edges.map((edge) => (
+            <Path
+              key={edge.key}
+              d={getEdgePath(edge, diagram, layout)}
+              fill="none"
+              stroke={edge.isNew ? colors.warningBorder : colors.textMuted}
+              strokeWidth={edge.isNew ? 2.25 : 1.25}
+              strokeOpacity={edge.isBackLink && !edge.isNew ? 0.5 : 1}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
+          {[...getVacantNodes(diagram, layout), ...diagram.nodes].map((node) => (
+            <DiagramNode
+              key={node.id}
+              {...layout.getCenter(node)}
+              width={layout.nodeWidth}
+              cornerRadius={layout.cornerRadius}
+              label={node.label}
+              status={node.status}
+              isTerminal={node.isTerminal}
+            />
+          ))}
+          {diagram.nodes.map((node) => (
+            <PointerLabels key={node.id} node={node} layout={layout} />
+          ))}
+        </Svg>
+      </ScrollView>
     </ValueFrame>
   );
 }
@@ -70,3 +78,7 @@ function getLegend({ nodes, edges }) {
   if (edges.some((edge) => edge.isBackLink)) return 'faint arrow: prev';
   return undefined;
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+});

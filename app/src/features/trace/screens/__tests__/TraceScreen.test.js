@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressButton } from '../../../../../../test/support/actions';
 import { getProblem } from '../../../../../../test/support/content';
@@ -67,7 +68,7 @@ describe('playback', () => {
     await pressButton('Pause');
     await advanceTime(900);
 
-    expect(screen.getByLabelText('Step')).toHaveAccessibilityValue({ now: 3 });
+    expect(screen.getByLabelText('Step')).toHaveAccessibilityValue({ text: 'Step 3 of 19' });
   });
 
   it('stops at the last step, with the returned value', async () => {
@@ -79,11 +80,20 @@ describe('playback', () => {
     expect(screen.getByText('Returned [2, 3]')).toBeOnTheScreen();
   });
 
+  it.each([
+    [6, 'seen.put(nums[i], i); This line just ran'],
+    [19, 'Finished. Result: [2, 3]'],
+  ])('announces step %i as "%s"', async (stepNumber, announcement) => {
+    await openTrace('two-sum', stepNumber);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(announcement);
+  });
+
   it('replays from the first step', async () => {
     await openTrace('two-sum', 19);
     await pressButton('Replay');
 
-    expect(screen.getByLabelText('Step')).toHaveAccessibilityValue({ now: 1 });
+    expect(screen.getByLabelText('Step')).toHaveAccessibilityValue({ text: 'Step 1 of 19' });
   });
 });
 
