@@ -1,4 +1,5 @@
-import { Stack } from 'expo-router';
+import { NavigationBar } from 'expo-navigation-bar';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,9 +7,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReminderSync } from './features/settings';
 import { useDailyHintGrant } from './features/wallet';
 import { loadStoredData } from './loadStoredData';
-import { StartupGate, ToastHost } from './shared/components';
+import { RootToastHost, StartupGate } from './shared/components';
 import { PaletteProvider, usePalette } from './shared/context/PaletteContext';
 import { useServices } from './shared/context/ServicesContext';
+import { useTimeZoneReload } from './shared/hooks/useTimeZoneReload';
 
 export function RootLayout() {
   return (
@@ -18,7 +20,7 @@ export function RootLayout() {
           <StartupGate loadData={loadStoredData}>
             <RootStack />
           </StartupGate>
-          <ToastHost />
+          <RootToastHost />
         </PaletteProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
@@ -26,17 +28,19 @@ export function RootLayout() {
 }
 
 function RootStack() {
-  const { colorScheme, colors } = usePalette();
+  const palette = usePalette();
   const { adService, AdHost } = useServices();
-  const contentStyle = { backgroundColor: colors.background };
+  const barContentStyle = palette.colorScheme === 'dark' ? 'light' : 'dark';
 
+  useTimeZoneReload();
   useDailyHintGrant();
   useReminderSync();
 
   return (
-    <>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle }}>
+    <ThemeProvider value={getNavigationTheme(palette)}>
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="problem/[problemId]/result" options={{ animation: 'fade' }} />
         {/* The full-screen back swipe of iOS 26 would compete with the deck and the slider. */}
@@ -47,6 +51,12 @@ function RootStack() {
         />
       </Stack>
       <AdHost adService={adService} />
-    </>
+    </ThemeProvider>
   );
+}
+
+// The navigators paint `background` behind each screen, where a transition exposes it.
+function getNavigationTheme({ colorScheme, colors }) {
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }

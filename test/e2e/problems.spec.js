@@ -7,7 +7,7 @@ import {
   tapTokens,
 } from '../support/browser/actions.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { getAnswers, PROBLEMS } from '../support/content.js';
+import { getAnswers, LONGEST_PROBLEM, PROBLEMS } from '../support/content.js';
 import { createSolvedProgressById } from '../support/storedData.js';
 
 test('a solved problem is still solved after a reload', async ({ page }) => {
@@ -56,6 +56,15 @@ for (const route of ['/', '/problems', '/problem/two-sum']) {
     expect(await findAccessibilityViolations(page)).toEqual([]);
   });
 }
+
+test('offers to scroll to the first blank until it is in view', async ({ page }) => {
+  await openApp(page, { route: `/problem/${LONGEST_PROBLEM.id}` });
+
+  await tapButton(page, 'Go to blank 1');
+
+  await expect(getButton(page, /^Blank 1/)).toBeInViewport({ ratio: 0.99 });
+  await expect(getButton(page, 'Go to blank 1')).toBeHidden();
+});
 
 test.describe('on a 320×568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });

@@ -1,5 +1,6 @@
 import { getButton, openApp, solveProblem, tapButton } from '../support/browser/actions.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { prepareDrag } from '../support/browser/touch.js';
 import { submitQuestion } from '../support/browser/tutorActions.js';
 import { STUB_CHAT_TEXT, STUB_HINT_TEXTS } from '../support/stubProxy.js';
 import {
@@ -32,7 +33,7 @@ test('refunds the hint after waiting the real 20 s for a hanging proxy', async (
   await expect(getButton(page, 'Retry')).toBeEnabled();
 });
 
-test('shows a nudge and charges it across a reload', async ({ page, stubProxy }) => {
+test('stores one charge for a double tap on a hint', async ({ page, stubProxy }) => {
   await openApp(page, { route: '/problem/two-sum' });
   await tapButton(page, 'Get hint');
 
@@ -42,6 +43,19 @@ test('shows a nudge and charges it across a reload', async ({ page, stubProxy })
 
   await expect(getButton(page, '4 hints')).toBeVisible();
   expect(stubProxy.requests).toHaveLength(1);
+});
+
+test('closes the hint sheet when its title is dragged down', async ({ page }) => {
+  await openApp(page, { route: '/problem/two-sum' });
+  await tapButton(page, 'Get hint');
+  const title = page.getByText('Work it out, step by step');
+  // A trial tap waits until the sheet has stopped moving.
+  await title.tap({ trial: true });
+  const sendDrag = await prepareDrag(page, { ...(await title.boundingBox()), offsetY: 160 });
+
+  await sendDrag();
+
+  await expect(title).toBeHidden();
 });
 
 test('keeps the first try when a hint arrives unseen, after its sheet has closed', async ({

@@ -20,6 +20,9 @@ test('Home in progress', async ({ page }) => {
   await tapTokens(page, getAnswers(PROBLEMS[4].id).slice(0, 2));
   await tapButton(page, 'Back');
   await captureScreen(page, 'home-in-progress');
+
+  await tapButton(page, '1-day streak');
+  await captureScreen(page, 'home-streak-not-counted');
 });
 
 test('Home with reviews due', async ({ page }) => {
@@ -31,6 +34,9 @@ test('Home with reviews due', async ({ page }) => {
   const cardReviews = createTrickyReviews(CARDS.slice(0, 3));
   await openApp(page, { storedData: { progress, streak, cardReviews } });
   await captureScreen(page, 'home-reviews-due');
+
+  await tapButton(page, '6-day streak');
+  await captureScreen(page, 'home-streak-counted');
 });
 
 test('Home with every problem solved', async ({ page }) => {

@@ -90,6 +90,17 @@ test.describe('with a failing proxy', () => {
   });
 });
 
+test('the hint sheet while a chat reply is pending', async ({ page, stubProxy }) => {
+  stubProxy.setMode('hang');
+  await openApp(page, { route: PROBLEM_ROUTE });
+  await tapButton(page, 'Get hint');
+  await tapButton(page, 'Ask AI a question');
+  await submitQuestion(page, 'Why a map?');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Get hint');
+  await captureScreen(page, 'hint-chat-pending');
+});
+
 test('the hint sheet at balance 0, then after a failed ad', async ({ page }) => {
   const storedData = { wallet: createWallet(), hints: createHints('two-sum', 1) };
   await openApp(page, { route: PROBLEM_ROUTE, storedData });

@@ -14,3 +14,4 @@ export {
   reserveHint,
   useAvailableHintCount,
 } from './stores/walletStore';
+export { DAILY_FREE_HINT_COUNT } from './utils/wallet';

@@ -1,70 +1,58 @@
-import { createContext, use, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, use, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getRevealOffset } from '../utils/getRevealOffset';
+import { useScrollTarget } from '../hooks/useScrollTarget';
+import { MIN_TOUCH_SIZE, SPACING } from '../styles';
+import { Chip } from './Chip';
+
+const PROMPT_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 
 const ScrollTargetContext = createContext(null);
 
 /** A vertical ScrollView that keeps in view the descendant which calls `useKeepInView(true)`. */
-export function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-  const targetRef = useRef(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
-  const isMotionReduced = useReducedMotion();
-
-  const setTarget = useCallback(
-    (target) => {
-      targetRef.current = target;
-      if (!target || viewportRef.current.height === 0) return;
-
-      target.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = getRevealOffset({ top, height }, viewportRef.current);
-        if (y === viewportRef.current.offset) return;
-        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-      });
-    },
-    [isMotionReduced],
-  );
-
-  function handleLayout(event) {
-    viewportRef.current.height = event.nativeEvent.layout.height;
-    setTarget(targetRef.current);
-    // Content that is cut at a row boundary would otherwise look complete.
-    scrollViewRef.current?.flashScrollIndicators();
-  }
-
-  function handleScroll(event) {
-    viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-  }
+export function AutoScrollView({ contentStyle, children }) {
+  const { scrollViewProps, contentRef, promptLabel, setTarget, revealTarget } = useScrollTarget();
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      onLayout={handleLayout}
-      onScroll={handleScroll}
-      scrollEventThrottle={16}
-      persistentScrollbar
-      {...scrollViewProps}
-    >
-      <View ref={contentRef} collapsable={false} style={contentStyle}>
-        <ScrollTargetContext value={setTarget}>{children}</ScrollTargetContext>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView tabIndex={0} scrollEventThrottle={16} persistentScrollbar {...scrollViewProps}>
+        <View ref={contentRef} collapsable={false} style={contentStyle}>
+          <ScrollTargetContext value={setTarget}>{children}</ScrollTargetContext>
+        </View>
+      </ScrollView>
+      {promptLabel && (
+        <View style={styles.prompt}>
+          <Chip label={promptLabel} icon="arrow-down" variant="warning" onPress={revealTarget} />
+        </View>
+      )}
+    </>
   );
 }
 
-/** Returns a ref for a view that the enclosing `AutoScrollView` reveals while `isActive` is true. */
-export function useKeepInView(isActive) {
+/**
+ * Returns a ref for a view that the enclosing `AutoScrollView` reveals while `isActive` is true.
+ * With `promptLabel`, it only offers to, through a button with that label.
+ */
+export function useKeepInView(isActive, promptLabel) {
   const setTarget = use(ScrollTargetContext);
   const viewRef = useRef(null);
 
   useEffect(() => {
     if (!isActive) return undefined;
-    setTarget(viewRef.current);
+    setTarget({ view: viewRef.current, promptLabel });
     return () => setTarget(null);
-  }, [isActive, setTarget]);
+  }, [isActive, promptLabel, setTarget]);
 
   return viewRef;
 }
+
+const styles = StyleSheet.create({
+  // The negative margin lays the prompt over the bottom of the ScrollView.
+  prompt: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    height: PROMPT_HEIGHT,
+    marginTop: -PROMPT_HEIGHT,
+    marginRight: SPACING.xl,
+  },
+});

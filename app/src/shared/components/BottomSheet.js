@@ -1,11 +1,10 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN, createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
-import { ToastHost } from './ToastHost';
-import { Touchable } from './Touchable';
+import { createThemedStyles } from '../styles';
+import { DraggableSheet } from './DraggableSheet';
+import { SheetToastHost } from './ToastHost';
 
 /**
  * A modal sheet. The handle, the backdrop and Android's back button call `onClose`; `onHidden`
@@ -14,12 +13,7 @@ import { Touchable } from './Touchable';
 export function BottomSheet({ label, isVisible, onClose, onHidden, children }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const safeAreaStyle = {
-    maxHeight: height - insets.top - SPACING.xl,
-    paddingBottom: insets.bottom + SPACING.lg,
-  };
 
   return (
     <Modal
@@ -40,19 +34,8 @@ export function BottomSheet({ label, isVisible, onClose, onHidden, children }) {
       navigationBarTranslucent
       style={styles.modal}
     >
-      <View onAccessibilityEscape={onClose} style={[styles.sheet, safeAreaStyle]}>
-        <Touchable
-          aria-label="Close"
-          hitSlop={SPACING.sm}
-          onPress={onClose}
-          style={styles.handleButton}
-        >
-          <View style={styles.handle} />
-        </Touchable>
-        {children}
-      </View>
-      {/* The root toast would appear under the backdrop. */}
-      <ToastHost position="top" />
+      <DraggableSheet onClose={onClose}>{children}</DraggableSheet>
+      <SheetToastHost />
     </Modal>
   );
 }
@@ -60,13 +43,4 @@ export function BottomSheet({ label, isVisible, onClose, onHidden, children }) {
 const useStyles = createThemedStyles((colors) => ({
   modal: { justifyContent: 'flex-end', margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  sheet: {
-    ...CONTENT_COLUMN,
-    paddingHorizontal: GUTTER,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
-  handleButton: { alignItems: 'center', paddingVertical: SPACING.md },
-  handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.border },
 }));

@@ -17,9 +17,11 @@ export const CodeLine = memo(function CodeLine({
   const styles = useStyles();
   const hangingIndent = HANGING_INDENT_COLUMNS * indentWidth;
   const paddingLeft = SPACING.md + line.indent * indentWidth + hangingIndent;
+  // A screen reader stops once on a line of plain code, and not on each of its segments.
+  const isOneElement = line.segments.length > 0 && !line.segments.some(({ blankId }) => blankId);
 
   return (
-    <View style={[styles.line, { paddingLeft }]}>
+    <View accessible={isOneElement} style={[styles.line, { paddingLeft }]}>
       {line.segments.map(({ blankId, spans }, index) => {
         const outdentStyle = index === 0 && { marginLeft: -hangingIndent };
         if (!blankId) return <CodeSpans key={index} spans={spans} style={outdentStyle} />;

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
 
-/** The panel at the bottom of a screen that keeps its main actions under the thumb. */
+/** The panel at the bottom of a screen that holds its main actions. */
 export function Dock({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

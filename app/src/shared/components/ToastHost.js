@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { CONTENT_COLUMN, createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
 import { AppText } from './AppText';
@@ -18,8 +20,26 @@ const TOAST_CONFIG = {
   ),
 };
 
-/** Displays the messages of `showToast` at `position`. The last mounted host receives them. */
-export function ToastHost({ position = 'bottom' }) {
+// The library sends a message to the host that rendered last, so only one is mounted at a time.
+const useSheetHostStore = create(() => ({ isMounted: false }));
+
+/** Displays the messages of `showToast` while no sheet is open. */
+export function RootToastHost() {
+  const hasSheetHost = useSheetHostStore((state) => state.isMounted);
+  return hasSheetHost ? null : <ToastHost position="bottom" />;
+}
+
+/** Displays the messages of `showToast` above the backdrop of a sheet, which covers the root. */
+export function SheetToastHost() {
+  useEffect(() => {
+    useSheetHostStore.setState({ isMounted: true });
+    return () => useSheetHostStore.setState({ isMounted: false });
+  }, []);
+
+  return <ToastHost position="top" />;
+}
+
+function ToastHost({ position }) {
   const { top, bottom } = useSafeAreaInsets();
   // The library's own avoidKeyboard works only on iOS.
   const keyboardHeight = useKeyboardState((state) => state.height);

@@ -30,5 +30,5 @@ export { StorageErrorState } from './StorageErrorState';
 export { TabBar, useTabBarClearance } from './TabBar';
 export { TabHeader } from './TabHeader';
 export { Tag } from './Tag';
-export { ToastHost } from './ToastHost';
+export { RootToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

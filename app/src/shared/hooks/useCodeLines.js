@@ -5,8 +5,8 @@ import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { getCodeMetrics } from '../utils/codeMetrics';
 import { parseCode } from '../utils/parseCode';
 
-// More than a phone shows when a screen opens.
-const INITIAL_LINE_COUNT = 18;
+// About what a phone shows when a screen opens.
+const INITIAL_LINE_COUNT = 12;
 
 /**
  * Returns the parsed `lines` of `code` and the `indentWidth` for `CodeLine`. The lines below the

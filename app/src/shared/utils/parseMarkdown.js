@@ -2,8 +2,8 @@ import { Lexer } from 'marked';
 
 /**
  * Parses Markdown `text` into blocks: `{ type: 'paragraph', spans }`, `{ type: 'code', code }` and
- * `{ type: 'list', items }`. A span is `{ text, kind }`, where `kind` is plain, bold or code. All
- * other syntax, such as HTML, links and images, stays as it was typed.
+ * `{ type: 'list', items }`. A span is `{ text, kind }`, where `kind` is plain, bold or code.
+ * Emphasis loses its marks. All other syntax, such as HTML, links and images, stays as it was typed.
  */
 export function parseMarkdown(text) {
   return parseBlocks(Lexer.lex(text, { gfm: false }));
@@ -37,10 +37,16 @@ function parseListItems({ items, ordered, start }) {
 }
 
 function parseSpans(tokens, kind) {
-  return tokens.flatMap((token) => {
+  return tokens.flatMap((token, index) => {
     if (token.type === 'strong') return parseSpans(token.tokens, 'bold');
+    if (isEmphasis(token, tokens[index - 1])) return parseSpans(token.tokens, kind);
     if (token.type === 'codespan') return { text: token.text, kind: 'code' };
     if (token.type === 'escape') return { text: token.text, kind };
     return { text: token.raw, kind };
   });
+}
+
+// Markdown also reads the multiplications of `a*b*c` as emphasis.
+function isEmphasis(token, previousToken) {
+  return token.type === 'em' && /(^|\s)$/.test(previousToken?.raw ?? '');
 }

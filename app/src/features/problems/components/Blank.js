@@ -32,10 +32,11 @@ export function Blank({ blankId }) {
   const isNarrowScreen = useIsNarrowScreen();
   const { selectBlank } = useAttemptActions();
   const checkCount = useAttemptStore((state) => state.checkCount);
-  const { number, token, mark, appearance, isFocused, isReadOnly, label } = useAttemptStore(
-    useShallow((state) => describeBlank(state.attempt, blankId)),
-  );
-  const viewRef = useKeepInView(isFocused);
+  const { number, token, mark, appearance, isFocused, isInitialTarget, isReadOnly, label } =
+    useAttemptStore(useShallow((state) => describeBlank(state.attempt, blankId)));
+  // Scrolling to the initial target would hide the statement before the learner has read it.
+  const promptLabel = isInitialTarget ? `Go to blank ${number}` : null;
+  const viewRef = useKeepInView(isFocused || isInitialTarget, promptLabel);
   const animatedStyle = useBlankAnimation({ token, mark, checkCount });
   const numberColors = NUMBER_COLORS[appearance];
 

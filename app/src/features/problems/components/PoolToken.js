@@ -1,62 +1,52 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText, RaisedPressable } from '../../../shared/components';
 import { playTapHaptic } from '../../../shared/services/haptics';
-import { createThemedStyles, RADIUS } from '../../../shared/styles';
+import { RADIUS } from '../../../shared/styles';
 import { useAttemptActions, useAttemptStore } from '../context/AttemptContext';
 import { isTokenUsed } from '../utils/attempt';
+import { describeFill } from '../utils/describeBlank';
 import { TOKEN_HEIGHT, TOKEN_PADDING } from '../utils/poolLayout';
 
-/** The `token` at `poolIndex`. Once used, it leaves a placeholder of the same size. */
+const TOKEN_COLORS = { faceColor: 'tokenSurface', edgeColor: 'tokenBorder' };
+const PLACEHOLDER_COLORS = { faceColor: 'background', borderColor: 'border', edgeColor: 'surface' };
+
+/**
+ * The `token` at `poolIndex`. Once used, it looks like an empty placeholder, but stays mounted so
+ * that a screen reader keeps its focus.
+ */
 export const PoolToken = memo(function PoolToken({ token, poolIndex }) {
-  const styles = useStyles();
   const { fillBlank } = useAttemptActions();
   const isUsed = useAttemptStore((state) => isTokenUsed(state.attempt, poolIndex));
 
   function handlePress() {
     playTapHaptic();
-    fillBlank(poolIndex);
-  }
-
-  if (isUsed) {
-    return (
-      <View aria-hidden style={[styles.token, styles.face, styles.placeholder]}>
-        <AppText variant="code" style={styles.hiddenText}>
-          {token}
-        </AppText>
-      </View>
-    );
+    const attempt = fillBlank(poolIndex);
+    AccessibilityInfo.announceForAccessibility(describeFill(attempt, poolIndex));
   }
 
   return (
     <RaisedPressable
-      aria-label={token}
+      aria-label={isUsed ? `${token}, used` : token}
+      disabled={isUsed}
       onPress={handlePress}
-      faceColor="tokenSurface"
-      edgeColor="tokenBorder"
       borderRadius={RADIUS.token}
       style={styles.token}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isUsed && styles.placeholderFace]}
+      {...(isUsed ? PLACEHOLDER_COLORS : TOKEN_COLORS)}
     >
-      <AppText variant="code" align="center">
+      <AppText variant="code" align="center" style={isUsed && styles.hiddenText}>
         {token}
       </AppText>
     </RaisedPressable>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   token: { minWidth: TOKEN_HEIGHT, maxWidth: '100%', minHeight: TOKEN_HEIGHT },
-  face: { paddingHorizontal: TOKEN_PADDING },
-  placeholder: {
-    borderRadius: RADIUS.token,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-    // Matches the edge of RaisedPressable, for tokens whose text is taller than the minimum.
-    paddingBottom: 3,
-  },
+  // Android keeps the dash pattern when borderStyle is removed.
+  face: { paddingHorizontal: TOKEN_PADDING, borderStyle: 'solid' },
+  placeholderFace: { borderStyle: 'dashed' },
   hiddenText: { opacity: 0 },
-}));
+});

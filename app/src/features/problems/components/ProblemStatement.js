@@ -16,7 +16,7 @@ export function ProblemStatement({ problem }) {
           {problem.title}
         </AppText>
         <DifficultyTag difficulty={problem.difficulty} />
-        <SolvedTag problemId={problem.id} />
+        <StatusTag problemId={problem.id} />
       </View>
       <Markdown text={problem.statement} />
       {problem.examples.map(({ input, output }) => (
@@ -31,7 +31,7 @@ export function ProblemStatement({ problem }) {
   );
 }
 
-function SolvedTag({ problemId }) {
+function StatusTag({ problemId }) {
   const isSolved = useProgressStore((state) => getStatus(state.data, problemId) === 'solved');
   const isReview = useProgressStore((state) => isReviewInProgress(state.data[problemId]?.round));
 

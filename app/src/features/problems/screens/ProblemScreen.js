@@ -19,7 +19,7 @@ export function ProblemScreen() {
     <AttemptProvider key={`${problemId}:${mode}`} problem={problem} mode={mode}>
       <Screen>
         <ProblemHeader problem={problem} />
-        <AutoScrollView tabIndex={0} contentStyle={styles.content}>
+        <AutoScrollView contentStyle={styles.content}>
           <ProblemStatement problem={problem} />
           <CodeBlock code={problem.codeTemplate} BlankComponent={Blank} />
         </AutoScrollView>

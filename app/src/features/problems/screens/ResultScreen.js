@@ -28,13 +28,6 @@ function Result({ problem }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: 6,
-    paddingLeft: SPACING.xs,
-    paddingRight: GUTTER,
-  },
+  header: { flexDirection: 'row', paddingTop: 6, paddingLeft: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
 });

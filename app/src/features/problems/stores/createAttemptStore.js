@@ -26,7 +26,12 @@ export function createAttemptStore(problem, progress) {
       attempt: restoreAttempt(problem, progress),
       checkCount: 0,
       actions: {
-        fillBlank: (poolIndex) => saveAttempt(fillTargetBlank(get().attempt, poolIndex)),
+        /** Moves the token at `poolIndex` into the target blank, and returns the attempt. */
+        fillBlank(poolIndex) {
+          saveAttempt(fillTargetBlank(get().attempt, poolIndex));
+          return get().attempt;
+        },
+
         selectBlank: (blankId) => saveAttempt(selectBlank(get().attempt, blankId)),
         clearBlanks: () => saveAttempt(clearBlanks(get().attempt)),
         focusBlank: (focusedBlankId) => set({ attempt: { ...get().attempt, focusedBlankId } }),

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-// Check and "Next problem" replace each other under the thumb. Unguarded, the second tap of a
-// double tap would skip the result screen or spend the next problem's first Check.
+// Check and "Next problem" occupy the same screen position. Unguarded, the second tap of a
+// double tap would skip the result screen or mark the next problem's blanks as missing.
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const GUARDED_STYLE = { pointerEvents: 'none' };
 

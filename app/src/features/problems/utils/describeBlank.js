@@ -24,7 +24,14 @@ export function describeBlank(attempt, blankId) {
     mark,
     appearance: isTarget ? 'target' : (mark ?? fillState),
     isFocused: attempt.focusedBlankId === blankId,
+    isInitialTarget: isTarget && attempt.focusedBlankId === null,
     isReadOnly: areAllBlanksCorrect(attempt.blanks, attempt.marks),
     label: labelParts.filter(Boolean).join(', '),
   };
+}
+
+/** Returns what a screen reader says about `attempt` after a tap on the token at `poolIndex`. */
+export function describeFill(attempt, poolIndex) {
+  const blank = attempt.blanks.find(({ id }) => attempt.poolIndexes[id] === poolIndex);
+  return blank ? describeBlank(attempt, blank.id).label : 'Every blank is full';
 }

@@ -10,8 +10,10 @@ export function getFeedback(attempt) {
   const wrongIds = getBlankIdsWithMark(blanks, marks, 'wrong');
 
   if (wrongIds.length === 0) {
-    const missingCount = getBlankIdsWithMark(blanks, marks, 'missing').length;
-    return missingCount === 0 ? null : { kind: 'missing', missingCount };
+    if (getBlankIdsWithMark(blanks, marks, 'missing').length === 0) return null;
+    // A blank that was emptied after the Check has no mark.
+    const emptyBlanks = blanks.filter(({ id }) => getBlankToken(attempt, id) === null);
+    return { kind: 'missing', missingCount: emptyBlanks.length };
   }
 
   const wrongIndex = Math.max(wrongIds.indexOf(focusedBlankId), 0);

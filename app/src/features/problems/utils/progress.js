@@ -44,8 +44,7 @@ export function startDueReview(progress, poolOrder, today) {
 }
 
 export function applyFills(progress, filled) {
-  const hasToken = Object.values(filled).some((token) => token !== null);
-  const status = hasToken ? getStartedStatus(progress) : progress.status;
+  const status = hasToken(filled) ? getStartedStatus(progress) : progress.status;
   return { ...progress, status, filled, round: getOpenRound(progress.round) };
 }
 
@@ -58,14 +57,11 @@ export function applyAssistance(progress) {
   return { ...progress, round: markRoundAssisted(progress.round) };
 }
 
-/** Counts one press of Check. */
+/** Counts one press of Check. One with no token reveals nothing, so the round does not count it. */
 export function applyCheck(progress) {
   const round = getOpenRound(progress.round);
-  return {
-    ...progress,
-    attempts: progress.attempts + 1,
-    round: { ...round, checkCount: round.checkCount + 1 },
-  };
+  const checkCount = hasToken(progress.filled) ? round.checkCount + 1 : round.checkCount;
+  return { ...progress, attempts: progress.attempts + 1, round: { ...round, checkCount } };
 }
 
 /** Finishes the round at the instant `now`. A practice round does not change `review`. */
@@ -86,6 +82,10 @@ export function applySolve(progress, now) {
 
 export function canShowSolution(progress) {
   return progress?.status === 'solved' && !isReviewInProgress(progress.round);
+}
+
+function hasToken(filled) {
+  return Object.values(filled).some((token) => token !== null);
 }
 
 function getStartedStatus({ status }) {

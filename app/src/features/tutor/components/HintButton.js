@@ -8,10 +8,11 @@ import { getProblemContextKey, useHints } from '../stores/hintStore';
 /**
  * The "Get hint" button of `problem`, with its sheet. `getFilled()` returns the token in each blank.
  * `onHintReceive` is called when a hint arrives, `onHintView` when one is shown, and `onAskQuestion`
- * once the sheet hides.
+ * once the sheet hides. With `isReview`, the sheet opens at the first level.
  */
 export function HintButton({
   problem,
+  isReview,
   getFilled,
   onHintReceive,
   onHintView,
@@ -43,6 +44,7 @@ export function HintButton({
       <BottomSheet label="AI tutor" {...sheetProps}>
         <HintSheetContent
           problem={problem}
+          isReview={isReview}
           getFilled={getFilled}
           hasAdFailed={hasAdFailed}
           onHintReceive={onHintReceive}

@@ -3,14 +3,20 @@ import { View } from 'react-native';
 import { TypingDots } from './TypingDots';
 import { AppText, EmptyState, Markdown } from '../../../shared/components';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/styles';
+import { DAILY_FREE_HINT_COUNT } from '../../wallet';
 import { getLevelDetails } from '../utils/hintLevels';
 
 const BLOCKED_STATES = {
+  busy: {
+    icon: 'chatbubble-ellipses-outline',
+    title: 'Answering your question',
+    message: 'You can get a hint as soon as the tutor has replied.',
+  },
   outOfHints: {
     icon: 'bulb-outline',
     tone: 'warning',
     title: 'You’re out of hints',
-    message: 'Five more arrive at midnight. Hints you already have are free to reread.',
+    message: `${DAILY_FREE_HINT_COUNT} more arrive at midnight. Hints you already have are free to reread.`,
   },
   offline: {
     icon: 'cloud-offline-outline',

@@ -14,6 +14,7 @@ import { getLevelDetails } from '../utils/hintLevels';
 /** The hint sheet of `problem`: the four levels, the selected one's text, and the next actions. */
 export function HintSheetContent({
   problem,
+  isReview,
   getFilled,
   hasAdFailed,
   onHintReceive,
@@ -21,7 +22,7 @@ export function HintSheetContent({
   onWatchAd,
   onAskQuestion,
 }) {
-  const sheet = useHintSheet({ problem, getFilled, onHintReceive, onHintView });
+  const sheet = useHintSheet({ problem, isReview, getFilled, onHintReceive, onHintView });
   const { nextLevel, selectedLevel, tutorStatus, isInCooldown, selectLevel } = sheet;
   const scrollViewRef = useRef(null);
   const { isOverflowing, isAtTop, handlerProps } = useScrollOverflow();

@@ -14,13 +14,13 @@ import { findHint, getInitialLevel, getNextHintLevel } from '../utils/hintLevels
 const REQUEST_COOLDOWN_MS = 700;
 
 /** The state of the open hint sheet of `problem`. Selecting the next level also requests it. */
-export function useHintSheet({ problem, getFilled, onHintReceive, onHintView }) {
+export function useHintSheet({ problem, isReview, getFilled, onHintReceive, onHintView }) {
   const { proxyUrl } = useServices();
   const hints = useHints(problem.id);
   const isHintPending = useIsHintPending(problem.id);
   const tutorStatus = useTutorStatus(getProblemContextKey(problem.id));
   const [selectedLevel, setSelectedLevel] = useState(() =>
-    getInitialLevel({ hints, tutorStatus, isHintPending }),
+    getInitialLevel({ hints, tutorStatus, isHintPending, isReview }),
   );
   const [isInCooldown, setIsInCooldown] = useState(false);
   const nextLevel = getNextHintLevel(hints);

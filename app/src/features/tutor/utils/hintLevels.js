@@ -36,7 +36,7 @@ export function findHint(hints, level) {
 }
 
 /** Returns the highest level among the `hints` of one problem, or 0. */
-export function getHintLevelReached(hints) {
+function getHintLevelReached(hints) {
   return Math.max(0, ...hints.map((hint) => hint.level));
 }
 
@@ -52,7 +52,10 @@ export function getLevelStatus(hints, level) {
 }
 
 /** Returns the level that is selected when the hint sheet opens. */
-export function getInitialLevel({ hints, tutorStatus, isHintPending }) {
+export function getInitialLevel({ hints, tutorStatus, isHintPending, isReview }) {
+  // The highest level of an earlier round can hold every answer.
+  if (isReview && !isHintPending) return 1;
+
   const nextLevel = getNextHintLevel(hints);
   const showsNextLevel = hints.length === 0 || isHintPending || tutorStatus === 'outOfHints';
   return showsNextLevel && nextLevel !== null ? nextLevel : getHintLevelReached(hints);

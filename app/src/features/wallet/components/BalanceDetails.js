@@ -3,20 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, IconCircle, ListCard, ListRow } from '../../../shared/components';
 import { SPACING } from '../../../shared/styles';
 import { useReservationStore, useWalletStore } from '../stores/walletStore';
-import {
-  DAILY_FREE_HINT_COUNT,
-  getEarnedHintCount,
-  MAX_HINT_BALANCE,
-  spendHints,
-} from '../utils/wallet';
+import { DAILY_FREE_HINT_COUNT, MAX_HINT_BALANCE, spendHints, splitBalance } from '../utils/wallet';
 
 /** Explains the allowance, and splits the available hints into free and earned. */
 export function BalanceDetails() {
   const wallet = useWalletStore((state) => state.data);
   const reservedCount = useReservationStore((state) => state.reservedCount);
-  const availableWallet = spendHints(wallet, reservedCount);
-  const earnedHintCount = getEarnedHintCount(availableWallet);
-  const freeHintCount = availableWallet.hintBalance - earnedHintCount;
+  const { freeHintCount, earnedHintCount } = splitBalance(spendHints(wallet, reservedCount));
 
   return (
     <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>

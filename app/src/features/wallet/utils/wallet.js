@@ -12,10 +12,11 @@ export const INITIAL_WALLET = {
   adRewardsToday: 0,
 };
 
-/** Returns the part of `hintBalance` that carries over at midnight. */
-export function getEarnedHintCount({ hintBalance, freeHintCount }) {
+/** Splits `hintBalance` into the free part and the earned part, which carries over at midnight. */
+export function splitBalance({ hintBalance, freeHintCount }) {
   // A damaged freeHintCount is replaced by its default, which can exceed hintBalance.
-  return Math.max(hintBalance - freeHintCount, 0);
+  const earnedHintCount = Math.max(hintBalance - freeHintCount, 0);
+  return { freeHintCount: hintBalance - earnedHintCount, earnedHintCount };
 }
 
 /** Returns `wallet` on the local date `today`. Only a date after `dailyGrantDate` grants hints. */
@@ -23,7 +24,7 @@ export function applyDailyGrant(wallet, today) {
   const { dailyGrantDate } = wallet;
 
   if (dailyGrantDate === null || dailyGrantDate < today) {
-    const earnedHintCount = getEarnedHintCount(wallet);
+    const { earnedHintCount } = splitBalance(wallet);
     const freeHintCount = Math.min(DAILY_FREE_HINT_COUNT, MAX_HINT_BALANCE - earnedHintCount);
     const hintBalance = earnedHintCount + freeHintCount;
     return { hintBalance, freeHintCount, dailyGrantDate: today, adRewardsToday: 0 };

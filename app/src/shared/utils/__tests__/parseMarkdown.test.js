@@ -16,6 +16,14 @@ describe('parseMarkdown', () => {
     ]);
   });
 
+  it('parses inline code inside emphasis', () => {
+    expect(parseMarkdown('*Why `seen`?*')[0].spans).toEqual([
+      { text: 'Why ', kind: 'plain' },
+      { text: 'seen', kind: 'code' },
+      { text: '?', kind: 'plain' },
+    ]);
+  });
+
   it('parses a fenced code block', () => {
     expect(parseMarkdown('```java\nint a;\n```')).toEqual([{ type: 'code', code: 'int a;' }]);
   });
@@ -31,6 +39,7 @@ describe('parseMarkdown', () => {
     'Use Map<String, List<Integer>> here',
     'a * b * c',
     'a*b*c',
+    '(n - 1)*(n - 2)*(n - 3)',
     'a && b &amp; c',
     '<script>alert(1)</script>',
     '[docs](https://example.com)',

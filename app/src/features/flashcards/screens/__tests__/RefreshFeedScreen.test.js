@@ -13,8 +13,6 @@ import {
 import { FIRST_CARDS } from '../../../../../../test/support/flashcards';
 import { readStoredData, renderApp } from '../../../../../../test/support/renderApp';
 
-jest.mock('expo-haptics');
-
 const [FIRST_CARD, SECOND_CARD] = FIRST_CARDS;
 
 async function readReview(card) {

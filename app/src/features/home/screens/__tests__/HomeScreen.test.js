@@ -79,6 +79,7 @@ describe('after a first-try solve on January 11', () => {
   it('keeps the problem solved when its review fails', async () => {
     await reopenAppAt('2027-01-14T08:00:00');
     await pressButton(/Solve again/);
+    await pressTokens(['target + nums[i]']);
     await pressButton('Check');
     await pressButton('Back');
 

@@ -10,7 +10,9 @@ import * as javaHighlighter from '../../../../shared/utils/highlightJava';
 const ROUTE = '/problem/two-sum';
 
 function getPoolTokens() {
-  const tokens = within(screen.getByLabelText('Tokens')).getAllByRole('button');
+  const tokens = within(screen.getByLabelText('Tokens')).getAllByRole('button', {
+    disabled: false,
+  });
   return tokens.map((token) => token.props.accessibilityLabel);
 }
 
@@ -22,6 +24,30 @@ describe('filling blanks', () => {
     await pressTokens(['seen.get(diff)']);
 
     expect(screen.getByLabelText('Blank 3 of 4, seen.get(diff)')).toBeOnTheScreen();
+  });
+
+  it('announces the blank that a token filled', async () => {
+    await pressTokens(['seen.get(diff)']);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Blank 1 of 4, seen.get(diff)',
+    );
+  });
+
+  it('announces that a token found no empty blank', async () => {
+    await pressTokens([...getAnswers('two-sum'), 'target + nums[i]']);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Every blank is full',
+    );
+  });
+
+  it('counts a blank that was emptied after a Check as empty', async () => {
+    await pressTokens(['target + nums[i]']);
+    await pressButton('Check');
+    await pressButton(/^Blank 1/);
+
+    expect(screen.getByText('4 blanks still empty')).toBeOnTheScreen();
   });
 
   it('removes a used token from the pool', async () => {
@@ -69,7 +95,9 @@ describe('filling blanks', () => {
 
     const renderedTexts = renderText.mock.calls.map(([props]) => props.children);
     renderText.mockRestore();
-    expect(renderedTexts).toEqual([1, 'seen.get(diff)', 2, null, 'seen.get(diff)']);
+    const filledBlankTexts = [1, 'seen.get(diff)'];
+    const nextBlankTexts = [2, null];
+    expect(renderedTexts).toEqual([...filledBlankTexts, ...nextBlankTexts, 'seen.get(diff)']);
   });
 });
 

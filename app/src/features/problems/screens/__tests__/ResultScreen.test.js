@@ -83,8 +83,10 @@ describe('after a first-try solve', () => {
 
 it('does not call a solve first-try when a wrong check preceded a relaunch', async () => {
   await renderApp({ route: ROUTE });
+  await pressTokens(['target + nums[i]']);
   await pressButton('Check');
   await relaunchApp({ route: ROUTE });
+  await pressButton('Reset');
   await solveProblem('two-sum');
 
   expect(screen.getByText('Review tomorrow')).toBeOnTheScreen();

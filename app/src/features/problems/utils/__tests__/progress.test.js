@@ -74,6 +74,10 @@ describe('applySolve', () => {
     expect(checkAndSolve(applyEvent(FILLED)).hasStar).toBe(false);
   });
 
+  it('gives a star after a Check with every blank empty', () => {
+    expect(checkAndSolve(applyFills(applyCheck(OPENED), FILLED.filled)).hasStar).toBe(true);
+  });
+
   it('gives no star for solving again outside a review', () => {
     const assistedSolve = checkAndSolve(applyAssistance(FILLED));
 
@@ -83,7 +87,7 @@ describe('applySolve', () => {
   it('gives a star for a first-try review of a problem that needed a hint before', () => {
     const review = startDueReview(checkAndSolve(applyAssistance(FILLED)), POOL, '2027-01-20');
 
-    expect(checkAndSolve(review, LATER_TIME).hasStar).toBe(true);
+    expect(checkAndSolve(applyFills(review, FILLED.filled), LATER_TIME).hasStar).toBe(true);
   });
 
   it('keeps the review date when the problem is solved again outside a review', () => {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { getButton, pressButton, pressSheetButton } from '../../../../../../test/support/actions';
+import { getProblem } from '../../../../../../test/support/content';
 import { connectNetwork, disconnectNetwork } from '../../../../../../test/support/device';
 import {
   advanceTime,
@@ -8,12 +9,15 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../../../../test/support/renderApp';
+import { createSolvedProgressById } from '../../../../../../test/support/storedData';
 import { STUB_HINT_TEXTS } from '../../../../../../test/support/stubProxy';
 import {
   getShownBalance,
   requestHint,
   setUpStubProxy,
+  submitQuestion,
   waitForRequestEnd,
+  waitUntil,
 } from '../../../../../../test/support/tutorActions';
 import {
   createHints,
@@ -21,6 +25,8 @@ import {
   createWallet,
   TWO_SUM_CONTEXT,
 } from '../../../../../../test/support/tutorData';
+import { showToast } from '../../../../shared/services/toast';
+import { cancelRequests } from '../../stores/requestStore';
 
 const ROUTE = '/problem/two-sum';
 
@@ -79,15 +85,18 @@ describe('requesting', () => {
     expect((await readStoredData('progress'))['two-sum'].round.isAssisted).toBe(true);
   });
 
-  it('shows a toast and refunds the hint on a refusal', async () => {
-    stubProxy.setMode('refuse');
+  it('says that a chat reply must arrive first', async () => {
+    stubProxy.setMode('hang');
     await renderHintSheet();
+    await pressSheetButton('Ask AI a question');
+    await submitQuestion('Why a map?');
+    await waitUntil(() => stubProxy.requests.length === 1);
 
-    await requestHint('Nudge');
+    await pressButton('Back');
+    await pressSheetButton('Get hint');
 
-    expect(screen.getByText(/can’t help with that one. Your hint was refunded/)).toBeOnTheScreen();
-    expect(getShownBalance()).toBe(5);
-    expect(getButton('Hint')).toBeDisabled();
+    expect(screen.getByText('Answering your question')).toBeOnTheScreen();
+    await act(async () => cancelRequests());
   });
 
   it('says that the tutor is unavailable without a proxyUrl', async () => {
@@ -101,7 +110,43 @@ describe('requesting', () => {
   });
 });
 
+describe('a refusal', () => {
+  beforeEach(async () => {
+    stubProxy.setMode('refuse');
+    await renderProblem();
+    act(() => showToast('An earlier toast, which expires while the sheet is open'));
+    await pressSheetButton('Get hint');
+    await advanceTime(5000);
+    await requestHint('Nudge');
+  });
+
+  it('shows a toast above the sheet', () => {
+    const sheet = within(screen.getAllByLabelText('AI tutor')[0]);
+
+    expect(sheet.getByText(/can’t help with that one. Your hint was refunded/)).toBeOnTheScreen();
+  });
+
+  it('refunds the hint', () => {
+    expect(getShownBalance()).toBe(5);
+  });
+
+  it('keeps the next level locked', () => {
+    expect(getButton('Hint')).toBeDisabled();
+  });
+});
+
 describe('rereading', () => {
+  it('starts a review at Nudge, and not at the answers', async () => {
+    const review = { firstTryCount: 0, dueDate: '2027-01-05' };
+    const progress = createSolvedProgressById([getProblem('two-sum')], { review });
+    const storedData = { progress, hints: createHints('two-sum', 4) };
+    await renderApp({ route: `${ROUTE}?mode=review`, storedData });
+
+    await pressSheetButton('Get hint');
+
+    expect(screen.getByText('Stored hint 1')).toBeOnTheScreen();
+  });
+
   it('is free', async () => {
     await renderHintSheet({ hints: createHints('two-sum', 2) });
 

@@ -128,15 +128,21 @@ describe('a failed message', () => {
     expect(getShownBalance()).toBe(5);
   });
 
-  it('costs one hint when Retry succeeds', async () => {
-    stubProxy.setMode('ok');
+  describe('when Retry succeeds', () => {
+    beforeEach(async () => {
+      stubProxy.setMode('ok');
+      await pressButton('Retry');
+      await waitForRequestEnd();
+    });
 
-    await pressButton('Retry');
-    await waitForRequestEnd();
+    it('replaces the failure with the reply', () => {
+      expect(screen.getByText(STUB_CHAT_TEXT)).toBeOnTheScreen();
+      expect(screen.queryByText('Not sent')).toBeNull();
+    });
 
-    expect(screen.getByText(STUB_CHAT_TEXT)).toBeOnTheScreen();
-    expect(screen.queryByText('Not sent')).toBeNull();
-    expect(getShownBalance()).toBe(4);
+    it('costs one hint', () => {
+      expect(getShownBalance()).toBe(4);
+    });
   });
 });
 

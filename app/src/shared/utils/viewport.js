@@ -10,3 +10,8 @@ export function getRevealOffset(target, viewport) {
   const maxOffset = target.top - margin;
   return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.offset)));
 }
+
+/** Returns true if any part of `target` is below `viewport`. */
+export function isBelowViewport(target, viewport) {
+  return target.top + target.height > viewport.offset + viewport.height;
+}
