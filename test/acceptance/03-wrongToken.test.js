@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, pressTokens } from '../support/actions';
+import { pressButton, pressControl, pressTab, pressTokens } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
 describe('Acceptance check 3: wrong token', () => {
@@ -16,7 +16,7 @@ describe('Acceptance check 3: wrong token', () => {
 
   it('keeps the problem in progress', async () => {
     await pressButton('Back');
-    await pressControl('tab', 'Problems');
+    await pressTab('Problems');
     await pressControl('radio', 'In progress');
 
     expect(screen.getByLabelText('Two Sum, Easy, In progress')).toBeOnTheScreen();

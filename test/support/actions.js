@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getAnswers } from './content';
 import { advanceTime } from './renderApp';
@@ -18,6 +19,10 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export function pressTab(name) {
+  return pressControl(Platform.select({ ios: 'button', android: 'tab' }), name);
 }
 
 /** Presses the button `name`, and lets the sheet that it opens or hides finish its animation. */

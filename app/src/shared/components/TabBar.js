@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../context/PaletteContext';
@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_HEIGHT = 64;
+
+// React Native maps the role "tab" to no VoiceOver trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Returns the bottom padding with which a tab's last row scrolls clear of the tab bar. */
 export function useTabBarClearance() {
@@ -56,7 +59,7 @@ function Tab({ options: { title, icon }, isSelected, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={title}
       aria-selected={isSelected}
       onPress={onPress}

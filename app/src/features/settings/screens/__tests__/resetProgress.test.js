@@ -1,11 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import {
-  pressButton,
-  pressControl,
-  pressSheetButton,
-} from '../../../../../../test/support/actions';
+import { pressButton, pressTab, pressSheetButton } from '../../../../../../test/support/actions';
 import { getProblem } from '../../../../../../test/support/content';
 import { CARDS, createTrickyReviews } from '../../../../../../test/support/flashcards';
 import { readStoredData, relaunchApp, renderApp } from '../../../../../../test/support/renderApp';
@@ -97,12 +93,12 @@ describe('with a request in flight', () => {
     await waitUntil(() => stubProxy.requests.length === 1);
     await pressSheetButton('Close');
     await pressButton('Back');
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     await confirmReset();
 
     await pressSheetButton('Done');
-    await pressControl('tab', 'Home');
+    await pressTab('Home');
     expect(screen.getByLabelText('8 hints')).toBeOnTheScreen();
   });
 });
