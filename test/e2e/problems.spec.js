@@ -66,6 +66,18 @@ test('offers to scroll to the first blank until it is in view', async ({ page })
   await expect(getButton(page, 'Go to blank 1')).toBeHidden();
 });
 
+test('offers to scroll back to the next blank after the learner scrolls away', async ({ page }) => {
+  await openApp(page, { route: `/problem/${LONGEST_PROBLEM.id}` });
+  await tapTokens(page, getAnswers(LONGEST_PROBLEM.id).slice(0, 1));
+  await expect(getButton(page, /^Blank 2/)).toBeInViewport({ ratio: 0.99 });
+  // Hovering waits until the scroll has stopped.
+  await getButton(page, /^Blank 2/).hover();
+
+  await page.mouse.wheel(0, -2000);
+
+  await expect(getButton(page, 'Go to blank 2')).toBeVisible();
+});
+
 test.describe('on a 320×568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -75,6 +75,9 @@ test.describe('with a failing proxy', () => {
     await tapButton(page, 'Get hint');
     await tapButton(page, 'Nudge');
     await captureScreen(page, 'hint-loading');
+
+    await tapButton(page, 'Close');
+    await captureScreen(page, 'problem-hint-pending');
   });
 
   test('a failed question, then its pending retry', async ({ page, stubProxy }) => {

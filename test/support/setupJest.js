@@ -29,6 +29,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 
 require('./mockDateTimePicker');
 
+// The preset's mock of this function would record a call for each component that React renders.
+performance.now = Date.now;
+
 // The router's test library installs Reanimated's mock, which breaks the carousel.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 require('expo-router/testing-library');

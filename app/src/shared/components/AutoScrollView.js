@@ -11,7 +11,7 @@ const ScrollTargetContext = createContext(null);
 
 /** A vertical ScrollView that keeps in view the descendant which calls `useKeepInView(true)`. */
 export function AutoScrollView({ contentStyle, children }) {
-  const { scrollViewProps, contentRef, promptLabel, setTarget, revealTarget } = useScrollTarget();
+  const { scrollViewProps, contentRef, prompt, setTarget, revealTarget } = useScrollTarget();
 
   return (
     <>
@@ -20,9 +20,14 @@ export function AutoScrollView({ contentStyle, children }) {
           <ScrollTargetContext value={setTarget}>{children}</ScrollTargetContext>
         </View>
       </ScrollView>
-      {promptLabel && (
+      {prompt && (
         <View style={styles.prompt}>
-          <Chip label={promptLabel} icon="arrow-down" variant="warning" onPress={revealTarget} />
+          <Chip
+            label={prompt.label}
+            icon={`arrow-${prompt.direction}`}
+            variant="warning"
+            onPress={revealTarget}
+          />
         </View>
       )}
     </>
@@ -30,18 +35,18 @@ export function AutoScrollView({ contentStyle, children }) {
 }
 
 /**
- * Returns a ref for a view that the enclosing `AutoScrollView` reveals while `isActive` is true.
- * With `promptLabel`, it only offers to, through a button with that label.
+ * Returns a ref for a view that the enclosing `AutoScrollView` tracks while `isActive` is true. It
+ * scrolls to the view if `isAutoRevealed`, and shows a `promptLabel` button while it is out of view.
  */
-export function useKeepInView(isActive, promptLabel) {
+export function useKeepInView(isActive, { promptLabel = null, isAutoRevealed = true } = {}) {
   const setTarget = use(ScrollTargetContext);
   const viewRef = useRef(null);
 
   useEffect(() => {
     if (!isActive) return undefined;
-    setTarget({ view: viewRef.current, promptLabel });
+    setTarget({ view: viewRef.current, promptLabel, isAutoRevealed });
     return () => setTarget(null);
-  }, [isActive, promptLabel, setTarget]);
+  }, [isActive, promptLabel, isAutoRevealed, setTarget]);
 
   return viewRef;
 }

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
+import { presentActiveToast } from '../services/toast';
 import { CONTENT_COLUMN, createThemedStyles, GUTTER, RADIUS, SPACING } from '../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,8 +16,8 @@ const VISIBILITY_TIME_MS = 5000;
 const BOTTOM_OFFSET = 116;
 
 const TOAST_CONFIG = {
-  message: ({ text1, props, isVisible }) => (
-    <ToastMessage message={text1} icon={props.icon} isVisible={isVisible} />
+  message: ({ text1, props, isVisible, hide }) => (
+    <ToastMessage message={text1} icon={props.icon} isVisible={isVisible} onPress={hide} />
   ),
 };
 
@@ -44,6 +45,9 @@ function ToastHost({ position }) {
   // The library's own avoidKeyboard works only on iOS.
   const keyboardHeight = useKeyboardState((state) => state.height);
 
+  // Takes over the toast of the host that this one replaces.
+  useEffect(presentActiveToast, []);
+
   return (
     <Toast
       config={TOAST_CONFIG}
@@ -57,17 +61,17 @@ function ToastHost({ position }) {
   );
 }
 
-function ToastMessage({ message, icon, isVisible }) {
+function ToastMessage({ message, icon, isVisible, onPress }) {
   const styles = useStyles();
 
   return (
     <View aria-hidden={!isVisible} style={styles.column}>
-      <View style={styles.toast}>
+      <Pressable disabled={!isVisible} onPress={onPress} style={styles.toast}>
         <Icon name={icon} color="onInverseSurface" />
         <AppText variant="captionStrong" color="onInverseSurface" style={styles.message}>
           {message}
         </AppText>
-      </View>
+      </Pressable>
     </View>
   );
 }

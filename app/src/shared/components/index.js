@@ -7,6 +7,7 @@ export { Chip } from './Chip';
 export { CodeBlock } from './CodeBlock';
 export { CodeLine } from './CodeLine';
 export { CodeSurface } from './CodeSurface';
+export { DeferredMount } from './DeferredMount';
 export { Dock } from './Dock';
 export { EmptyState } from './EmptyState';
 export { Icon } from './Icon';

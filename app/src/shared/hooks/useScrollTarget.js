@@ -1,50 +1,55 @@
 import { useCallback, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getRevealOffset, isBelowViewport } from '../utils/viewport';
+import { getRevealDirection, getRevealOffset } from '../utils/viewport';
 
 /**
- * Tracks one target, `{ view, promptLabel }`, in the ScrollView that receives `scrollViewProps`. A
- * target without a label is revealed at once. One with a label waits for `revealTarget`, and its
- * label is returned as `promptLabel` while it is below the viewport.
+ * Tracks one target, `{ view, promptLabel, isAutoRevealed }`, in the ScrollView that receives
+ * `scrollViewProps`. `prompt` is `{ label, direction }` while a target with a label is out of view
+ * and is not being scrolled to.
  */
 export function useScrollTarget() {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const targetRef = useRef(null);
+  const boundsRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+  const isRevealingRef = useRef(false);
+  const [promptDirection, setPromptDirection] = useState(null);
   const [promptLabel, setPromptLabel] = useState(null);
   const isMotionReduced = useReducedMotion();
 
-  const measureTarget = useCallback((onMeasure) => {
-    if (viewportRef.current.height === 0) return;
-    targetRef.current?.view.measureLayout(contentRef.current, (_left, top, _width, height) =>
-      onMeasure({ top, height }, viewportRef.current),
-    );
+  const updatePrompt = useCallback(() => {
+    const direction =
+      boundsRef.current && getRevealDirection(boundsRef.current, viewportRef.current);
+    if (!direction) isRevealingRef.current = false;
+
+    const label = direction && !isRevealingRef.current ? targetRef.current.promptLabel : null;
+    setPromptLabel(label);
+    if (label) setPromptDirection(direction);
   }, []);
 
   const revealTarget = useCallback(() => {
-    measureTarget((bounds, viewport) => {
-      const y = getRevealOffset(bounds, viewport);
-      if (y !== viewport.offset) scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    });
-  }, [measureTarget, isMotionReduced]);
+    const y = getRevealOffset(boundsRef.current, viewportRef.current);
+    if (y === viewportRef.current.offset) return;
 
-  const updatePrompt = useCallback(() => {
-    measureTarget((bounds, viewport) =>
-      setPromptLabel(isBelowViewport(bounds, viewport) ? targetRef.current?.promptLabel : null),
-    );
-  }, [measureTarget]);
+    isRevealingRef.current = true;
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }, [isMotionReduced]);
 
   const setTarget = useCallback(
     (target) => {
       targetRef.current = target;
-      if (target?.promptLabel) {
+      boundsRef.current = null;
+      updatePrompt();
+      if (!target || viewportRef.current.height === 0) return;
+
+      target.view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        if (targetRef.current !== target) return;
+        boundsRef.current = { top, height };
+        if (target.isAutoRevealed) revealTarget();
         updatePrompt();
-      } else {
-        setPromptLabel(null);
-        revealTarget();
-      }
+      });
     },
     [updatePrompt, revealTarget],
   );
@@ -58,13 +63,13 @@ export function useScrollTarget() {
 
   function handleScroll(event) {
     viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-    if (targetRef.current?.promptLabel) updatePrompt();
+    updatePrompt();
   }
 
   return {
     scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout, onScroll: handleScroll },
     contentRef,
-    promptLabel,
+    prompt: promptLabel && { label: promptLabel, direction: promptDirection },
     setTarget,
     revealTarget,
   };

@@ -11,7 +11,8 @@ export function getRevealOffset(target, viewport) {
   return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.offset)));
 }
 
-/** Returns true if any part of `target` is below `viewport`. */
-export function isBelowViewport(target, viewport) {
-  return target.top + target.height > viewport.offset + viewport.height;
+/** Returns "up" or "down" if part of `target` is outside `viewport` on that side, or else null. */
+export function getRevealDirection(target, viewport) {
+  if (target.top < viewport.offset) return 'up';
+  return target.top + target.height > viewport.offset + viewport.height ? 'down' : null;
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Card, Icon, Touchable } from '../../../shared/components';
@@ -41,7 +42,7 @@ export function PlanCard({ planDays, currentDay }) {
   );
 }
 
-function DayCell({ day, state }) {
+const DayCell = memo(function DayCell({ day, state }) {
   const styles = useStyles();
 
   return (
@@ -53,7 +54,7 @@ function DayCell({ day, state }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },

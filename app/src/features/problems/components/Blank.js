@@ -34,9 +34,11 @@ export function Blank({ blankId }) {
   const checkCount = useAttemptStore((state) => state.checkCount);
   const { number, token, mark, appearance, isFocused, isInitialTarget, isReadOnly, label } =
     useAttemptStore(useShallow((state) => describeBlank(state.attempt, blankId)));
-  // Scrolling to the initial target would hide the statement before the learner has read it.
-  const promptLabel = isInitialTarget ? `Go to blank ${number}` : null;
-  const viewRef = useKeepInView(isFocused || isInitialTarget, promptLabel);
+  const viewRef = useKeepInView(isFocused || isInitialTarget, {
+    promptLabel: appearance === 'target' ? `Go to blank ${number}` : null,
+    // Scrolling to the initial target would hide the statement before the learner has read it.
+    isAutoRevealed: isFocused,
+  });
   const animatedStyle = useBlankAnimation({ token, mark, checkCount });
   const numberColors = NUMBER_COLORS[appearance];
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen } from '../../../shared/components';
+import { DeferredMount, IconButton, Screen } from '../../../shared/components';
 import { GUTTER, SPACING } from '../../../shared/styles';
 import { ResultSummary } from '../components/ResultSummary';
 import { SolutionExplanation } from '../components/SolutionExplanation';
@@ -20,7 +20,9 @@ function Result({ problem }) {
       </View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <ResultSummary problem={problem} />
-        <SolutionExplanation problem={problem} />
+        <DeferredMount>
+          <SolutionExplanation problem={problem} />
+        </DeferredMount>
       </ScrollView>
       <SolvedActions problemId={problem.id} />
     </Screen>

@@ -1,6 +1,4 @@
-import { useDeferredValue } from 'react';
-
-import { Screen, ScreenHeader } from '../../../shared/components';
+import { DeferredMount, Screen, ScreenHeader } from '../../../shared/components';
 import { SolvedProblemGuard } from '../../problems';
 import { TracePlayer } from '../components/TracePlayer';
 
@@ -9,13 +7,12 @@ export function TraceScreen() {
 }
 
 function SolutionTrace({ problem }) {
-  // The screen transition starts with the header, and the player renders while it runs.
-  const isPlayerMounted = useDeferredValue(true, false);
-
   return (
     <Screen>
       <ScreenHeader eyebrow="Watch it run" title={problem.title} />
-      {isPlayerMounted && <TracePlayer problem={problem} />}
+      <DeferredMount>
+        <TracePlayer problem={problem} />
+      </DeferredMount>
     </Screen>
   );
 }

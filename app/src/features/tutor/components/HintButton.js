@@ -3,7 +3,7 @@ import { OfflineButton } from './OfflineButton';
 import { BottomSheet, Button } from '../../../shared/components';
 import { useSheetWithAd } from '../../wallet';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { getProblemContextKey, useHints } from '../stores/hintStore';
+import { getProblemContextKey, useHints, useIsHintPending } from '../stores/hintStore';
 
 /**
  * The "Get hint" button of `problem`, with its sheet. `getFilled()` returns the token in each blank.
@@ -21,6 +21,7 @@ export function HintButton({
 }) {
   const isOffline = useIsOffline();
   const hints = useHints(problem.id);
+  const isHintPending = useIsHintPending(problem.id);
   const { sheetProps, openSheet, closeSheet, watchAd, hasAdFailed } = useSheetWithAd();
 
   return (
@@ -35,7 +36,7 @@ export function HintButton({
       ) : (
         <Button
           label="Get hint"
-          icon="bulb-outline"
+          icon={isHintPending ? 'hourglass-outline' : 'bulb-outline'}
           variant="secondary"
           onPress={openSheet}
           style={style}

@@ -39,7 +39,7 @@ export function TraceIllustration({ elapsedSeconds }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  illustration: { gap: SPACING.md },
+  illustration: { gap: SPACING.lg },
   activeLine: { backgroundColor: colors.codeHighlight },
   array: { flexDirection: 'row', gap: SPACING.sm },
   cell: {

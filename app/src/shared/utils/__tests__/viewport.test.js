@@ -1,4 +1,4 @@
-import { getRevealOffset, isBelowViewport } from '../viewport';
+import { getRevealDirection, getRevealOffset } from '../viewport';
 
 const VIEWPORT = { offset: 200, height: 300 };
 
@@ -13,12 +13,13 @@ describe('getRevealOffset', () => {
   });
 });
 
-describe('isBelowViewport', () => {
+describe('getRevealDirection', () => {
   it.each([
-    ['above the viewport', false, 0],
-    ['that ends at its bottom edge', false, 360],
-    ['that crosses its bottom edge', true, 361],
-  ])('for a target %s returns %s', (_description, expected, top) => {
-    expect(isBelowViewport({ top, height: 40 }, { offset: 100, height: 300 })).toBe(expected);
+    ['crosses the top edge', 'up', 99],
+    ['starts at the top edge', null, 100],
+    ['ends at the bottom edge', null, 360],
+    ['crosses the bottom edge', 'down', 361],
+  ])('for a target that %s returns %s', (_description, expected, top) => {
+    expect(getRevealDirection({ top, height: 40 }, { offset: 100, height: 300 })).toBe(expected);
   });
 });

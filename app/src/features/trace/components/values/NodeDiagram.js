@@ -34,7 +34,12 @@ export function NodeDiagram({ slot, state, previousState, width, fontScale }) {
       }
     >
       {/* It scrolls at a font scale that makes it wider than the panel. */}
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        style={{ width }}
+        contentContainerStyle={styles.content}
+      >
         <Svg
           width={layout.width * fontScale}
           height={layout.height * fontScale}

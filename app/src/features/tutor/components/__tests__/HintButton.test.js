@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getButton, pressButton, pressSheetButton } from '../../../../../../test/support/actions';
 import { getProblem } from '../../../../../../test/support/content';
@@ -29,6 +29,7 @@ import { showToast } from '../../../../shared/services/toast';
 import { cancelRequests } from '../../stores/requestStore';
 
 const ROUTE = '/problem/two-sum';
+const REFUSAL_TOAST = 'The tutor can’t help with that one. Your hint was refunded.';
 
 const stubProxy = setUpStubProxy();
 
@@ -123,7 +124,19 @@ describe('a refusal', () => {
   it('shows a toast above the sheet', () => {
     const sheet = within(screen.getAllByLabelText('AI tutor')[0]);
 
-    expect(sheet.getByText(/can’t help with that one. Your hint was refunded/)).toBeOnTheScreen();
+    expect(sheet.getByText(REFUSAL_TOAST)).toBeOnTheScreen();
+  });
+
+  it('keeps the toast when the sheet closes', async () => {
+    await pressSheetButton('Close');
+
+    expect(screen.getByText(REFUSAL_TOAST)).toBeOnTheScreen();
+  });
+
+  it('hides the toast on a tap', () => {
+    fireEvent.press(screen.getByText(REFUSAL_TOAST));
+
+    expect(screen.queryByText(REFUSAL_TOAST)).toBeNull();
   });
 
   it('refunds the hint', () => {
