@@ -10,7 +10,7 @@ import { loadStoredData } from './loadStoredData';
 import { RootToastHost, StartupGate } from './shared/components';
 import { PaletteProvider, usePalette } from './shared/context/PaletteContext';
 import { useServices } from './shared/context/ServicesContext';
-import { useTimeZoneReload } from './shared/hooks/useTimeZoneReload';
+import { TimeZoneReloader } from './TimeZoneReloader';
 
 export function RootLayout() {
   return (
@@ -32,7 +32,6 @@ function RootStack() {
   const { adService, AdHost } = useServices();
   const barContentStyle = palette.colorScheme === 'dark' ? 'light' : 'dark';
 
-  useTimeZoneReload();
   useDailyHintGrant();
   useReminderSync();
 
@@ -51,6 +50,7 @@ function RootStack() {
         />
       </Stack>
       <AdHost adService={adService} />
+      <TimeZoneReloader />
     </ThemeProvider>
   );
 }

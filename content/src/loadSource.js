@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parse } from 'yaml';
+import { parseDocument } from 'yaml';
 import { z } from 'zod';
 
 import { ContentError } from './ContentError.js';
@@ -23,11 +23,14 @@ export async function loadSource(filePath, schema) {
   const createError = (faults) =>
     new ContentError(faults.map((fault) => `${displayPath}: ${fault}`).join('\n'));
 
-  const text = await readFile(filePath, 'utf8');
+  const document = parseDocument(await readFile(filePath, 'utf8'));
+  if (document.errors.length > 0) throw createError(document.errors.map((error) => error.message));
+
   let source;
   try {
-    source = parse(text);
+    source = document.toJS();
   } catch (error) {
+    // An unresolved alias is not among `document.errors`.
     throw createError([error.message]);
   }
 

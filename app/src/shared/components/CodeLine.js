@@ -13,6 +13,7 @@ export const CodeLine = memo(function CodeLine({
   line,
   indentWidth,
   BlankComponent = BlankMarker,
+  ...viewProps
 }) {
   const styles = useStyles();
   const hangingIndent = HANGING_INDENT_COLUMNS * indentWidth;
@@ -21,7 +22,7 @@ export const CodeLine = memo(function CodeLine({
   const isOneElement = line.segments.length > 0 && !line.segments.some(({ blankId }) => blankId);
 
   return (
-    <View accessible={isOneElement} style={[styles.line, { paddingLeft }]}>
+    <View accessible={isOneElement} style={[styles.line, { paddingLeft }]} {...viewProps}>
       {line.segments.map(({ blankId, spans }, index) => {
         const outdentStyle = index === 0 && { marginLeft: -hangingIndent };
         if (!blankId) return <CodeSpans key={index} spans={spans} style={outdentStyle} />;

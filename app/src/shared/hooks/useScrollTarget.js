@@ -66,8 +66,17 @@ export function useScrollTarget() {
     updatePrompt();
   }
 
+  function handleDragStart() {
+    isRevealingRef.current = false;
+  }
+
   return {
-    scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout, onScroll: handleScroll },
+    scrollViewProps: {
+      ref: scrollViewRef,
+      onLayout: handleLayout,
+      onScroll: handleScroll,
+      onScrollBeginDrag: handleDragStart,
+    },
     contentRef,
     prompt: promptLabel && { label: promptLabel, direction: promptDirection },
     setTarget,

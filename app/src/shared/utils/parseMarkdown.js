@@ -39,14 +39,17 @@ function parseListItems({ items, ordered, start }) {
 function parseSpans(tokens, kind) {
   return tokens.flatMap((token, index) => {
     if (token.type === 'strong') return parseSpans(token.tokens, 'bold');
-    if (isEmphasis(token, tokens[index - 1])) return parseSpans(token.tokens, kind);
+    if (isEmphasis(tokens, index)) return parseSpans(token.tokens, kind);
     if (token.type === 'codespan') return { text: token.text, kind: 'code' };
     if (token.type === 'escape') return { text: token.text, kind };
     return { text: token.raw, kind };
   });
 }
 
-// Markdown also reads the multiplications of `a*b*c` as emphasis.
-function isEmphasis(token, previousToken) {
-  return token.type === 'em' && /(^|\s)$/.test(previousToken?.raw ?? '');
+// Markdown also reads the operators of `a*b*c` and `a *= b*c` as emphasis.
+function isEmphasis(tokens, index) {
+  const { type, raw } = tokens[index];
+  const followsSpace = /(^|\s)$/.test(tokens[index - 1]?.raw ?? '');
+  const precedesOperand = /^[\w(]/.test(tokens[index + 1]?.raw ?? '');
+  return type === 'em' && !raw.startsWith('*=') && followsSpace && !precedesOperand;
 }

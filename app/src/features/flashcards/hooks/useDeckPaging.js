@@ -1,5 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  clamp,
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playSuccessHaptic } from '../../../shared/services/haptics';
@@ -49,6 +55,9 @@ export function useDeckPaging(sessionStore) {
   );
 
   function handleSnap(index) {
+    // With reduced motion, both the carousel and `snapRestingDrag` report a snap.
+    if (sessionStore.getState().status !== 'active') return;
+
     isPagingRef.current = false;
     showCard(Math.min(index, lastCardIndex));
     if (index <= lastCardIndex) return;
@@ -62,7 +71,11 @@ export function useDeckPaging(sessionStore) {
     'worklet';
     if (Math.abs(velocityY) >= MIN_FLING_VELOCITY) return;
 
-    const nearestIndex = Math.round(progress.get());
+    const nearestIndex = clamp(
+      Math.round(-scrollOffset.get() / pageHeight.get()),
+      0,
+      lastCardIndex + 1,
+    );
     scrollOffset.set(
       withTiming(-nearestIndex * pageHeight.get(), PAGE_ANIMATION, (isFinished) => {
         if (isFinished) scheduleOnRN(handleSnap, nearestIndex);

@@ -33,8 +33,8 @@ export function createSearchEntry(card) {
 }
 
 /**
- * Returns the cards of the `entries` that contain all of `terms`: those in which each term starts a
- * word first, then by rank, then by shortest title.
+ * Returns the cards of the `entries` that contain all of `terms`: by rank, then those in which
+ * each term starts a word, then by shortest title.
  */
 export function searchEntries(entries, terms) {
   if (terms.length === 0) return [];
@@ -49,8 +49,8 @@ export function searchEntries(entries, terms) {
     }))
     .sort(
       (first, second) =>
-        second.startsWords - first.startsWords ||
         first.rank - second.rank ||
+        second.startsWords - first.startsWords ||
         first.card.title.length - second.card.title.length,
     )
     .map(({ card }) => card);

@@ -34,14 +34,13 @@ const TraceLine = memo(function TraceLine({ line, indentWidth, isHighlighted, is
   const viewRef = useKeepInView(isScrollTarget);
 
   return (
-    <View
-      ref={viewRef}
-      accessible
-      role="group"
-      aria-label={isHighlighted ? `Current line: ${getLineText(line)}` : undefined}
-      style={isHighlighted && styles.highlightedLine}
-    >
-      <CodeLine line={line} indentWidth={indentWidth} />
+    <View ref={viewRef} collapsable={false} style={isHighlighted && styles.highlightedLine}>
+      <CodeLine
+        role="group"
+        aria-label={isHighlighted ? `Current line: ${getLineText(line)}` : undefined}
+        line={line}
+        indentWidth={indentWidth}
+      />
       {isHighlighted && <View style={styles.highlightBar} />}
     </View>
   );

@@ -10,12 +10,14 @@ export function describeStep({ kind, result }) {
   return { icon: 'git-branch-outline', text: 'This condition was' };
 }
 
-/** Returns what a screen reader says at `step`: its line of `code` and its result, or the output. */
+/** Returns what a screen reader says at `step`: its lines of `code` and its result, or the output. */
 export function formatStepAnnouncement({ code, trace, step }) {
   if (step === trace.steps.at(-1)) return `Finished. Result: ${trace.output}`;
 
-  const line = code.split('\n')[step.firstLine - 1].trim();
-  return [line, describeStep(step).text, step.result].filter(Boolean).join(' ');
+  const lines = code.split('\n').slice(step.firstLine - 1, step.lastLine);
+  return [...lines.map((line) => line.trim()), describeStep(step).text, step.result]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns `call` with its named arguments, such as `swap(i = 1, j = 2)`. */

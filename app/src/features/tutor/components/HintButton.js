@@ -8,7 +8,7 @@ import { getProblemContextKey, useHints, useIsHintPending } from '../stores/hint
 /**
  * The "Get hint" button of `problem`, with its sheet. `getFilled()` returns the token in each blank.
  * `onHintReceive` is called when a hint arrives, `onHintView` when one is shown, and `onAskQuestion`
- * once the sheet hides. With `isReview`, the sheet opens at the first level.
+ * once the sheet hides. With `isReview`, the sheet does not open at an earlier round's last hint.
  */
 export function HintButton({
   problem,

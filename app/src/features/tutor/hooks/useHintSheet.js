@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useTutorStatus } from './useTutorStatus';
 import { useServices } from '../../../shared/context/ServicesContext';
+import { getToday } from '../../../shared/utils/localDate';
 import {
   getProblemContextKey,
   requestNextHint,
@@ -20,7 +21,7 @@ export function useHintSheet({ problem, isReview, getFilled, onHintReceive, onHi
   const isHintPending = useIsHintPending(problem.id);
   const tutorStatus = useTutorStatus(getProblemContextKey(problem.id));
   const [selectedLevel, setSelectedLevel] = useState(() =>
-    getInitialLevel({ hints, tutorStatus, isHintPending, isReview }),
+    getInitialLevel({ hints, tutorStatus, isHintPending, isReview, today: getToday() }),
   );
   const [isInCooldown, setIsInCooldown] = useState(false);
   const nextLevel = getNextHintLevel(hints);

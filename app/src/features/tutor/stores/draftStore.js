@@ -14,3 +14,7 @@ export function setDraft(contextKey, draft) {
 export function resetDrafts() {
   useDraftStore.setState({}, true);
 }
+
+export function hasDrafts() {
+  return Object.values(useDraftStore.getState()).some((draft) => draft !== '');
+}

@@ -1,3 +1,5 @@
+import { getLocalDate } from '../../../shared/utils/localDate';
+
 export const HINT_LEVELS = [
   {
     level: 1,
@@ -51,10 +53,13 @@ export function getLevelStatus(hints, level) {
   return level === getNextHintLevel(hints) ? 'available' : 'locked';
 }
 
-/** Returns the level that is selected when the hint sheet opens. */
-export function getInitialLevel({ hints, tutorStatus, isHintPending, isReview }) {
-  // The highest level of an earlier round can hold every answer.
-  if (isReview && !isHintPending) return 1;
+/** Returns the level that is selected when the hint sheet opens on the local date `today`. */
+export function getInitialLevel({ hints, tutorStatus, isHintPending, isReview, today }) {
+  if (isReview && !isHintPending) {
+    // A hint from an earlier round can hold every answer.
+    const newHints = hints.filter((hint) => getLocalDate(new Date(hint.createdAt)) === today);
+    return Math.max(getHintLevelReached(newHints), 1);
+  }
 
   const nextLevel = getNextHintLevel(hints);
   const showsNextLevel = hints.length === 0 || isHintPending || tutorStatus === 'outOfHints';

@@ -39,6 +39,8 @@ describe('parseMarkdown', () => {
     'Use Map<String, List<Integer>> here',
     'a * b * c',
     'a*b*c',
+    'w *h*d',
+    'result *= a* 2',
     '(n - 1)*(n - 2)*(n - 3)',
     'a && b &amp; c',
     '<script>alert(1)</script>',

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { pressButton } from '../../../../../../test/support/actions';
 import {
+  dragUpAndRest,
   layOutDeck,
   pressPagingButton,
   pressTricky,
@@ -58,6 +59,16 @@ describe('seen cards', () => {
 });
 
 describe('the current card', () => {
+  it.each([
+    ['1 of 5', -500],
+    ['1 of 5', 250],
+    ['2 of 5', 500],
+  ])('is %s after a drag of %i dp that ends at rest', async (position, distance) => {
+    await dragUpAndRest(distance);
+
+    expect(screen.getByText(position)).toBeOnTheScreen();
+  });
+
   it('is the only one that a screen reader reaches', async () => {
     await swipeUp();
 

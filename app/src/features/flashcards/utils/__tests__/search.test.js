@@ -67,14 +67,17 @@ describe('searchEntries', () => {
     expect(searchIds(cards, 'stream')).toEqual(['title', 'topic', 'body']);
   });
 
-  it.each(['A lock.', 'A ReentrantLock.'])('ranks "%s" over a match inside a word', (body) => {
-    const cards = [
-      { id: 'inside', title: 'Text blocks' },
-      { id: 'start', body },
-    ];
+  it.each(['Optimistic locking', 'The ReentrantLock'])(
+    'ranks "%s" over a match inside a word',
+    (title) => {
+      const cards = [
+        { id: 'inside', title: 'Text blocks' },
+        { id: 'start', title },
+      ];
 
-    expect(searchIds(cards, 'lock')).toEqual(['start', 'inside']);
-  });
+      expect(searchIds(cards, 'lock')).toEqual(['start', 'inside']);
+    },
+  );
 
   it.each([
     ['internals', ['card']],

@@ -81,6 +81,7 @@ describe('playback', () => {
   });
 
   it.each([
+    [2, 'Map<Integer, Integer> seen = new HashMap<>(); This line just ran'],
     [6, 'seen.put(nums[i], i); This line just ran'],
     [19, 'Finished. Result: [2, 3]'],
   ])('announces step %i as "%s"', async (stepNumber, announcement) => {

@@ -149,15 +149,18 @@ describe('a refusal', () => {
 });
 
 describe('rereading', () => {
-  it('starts a review at Nudge, and not at the answers', async () => {
+  it.each([
+    ['Stored hint 1', '2027-01-04T09:00:00.000Z'],
+    ['Stored hint 4', '2027-01-11T08:00:00.000Z'],
+  ])('opens a review at "%s" for hints from %s', async (expectedText, createdAt) => {
     const review = { firstTryCount: 0, dueDate: '2027-01-05' };
     const progress = createSolvedProgressById([getProblem('two-sum')], { review });
-    const storedData = { progress, hints: createHints('two-sum', 4) };
-    await renderApp({ route: `${ROUTE}?mode=review`, storedData });
+    const hints = createHints('two-sum', 4).map((hint) => ({ ...hint, createdAt }));
+    await renderApp({ route: `${ROUTE}?mode=review`, storedData: { progress, hints } });
 
     await pressSheetButton('Get hint');
 
-    expect(screen.getByText('Stored hint 1')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('is free', async () => {
