@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlaybackButtons } from './PlaybackButtons';
@@ -10,7 +11,12 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/styles';
 const MIN_REGULAR_HEIGHT = 720;
 
 /** The slider and the buttons, which call the `actions` of `usePlayback`. */
-export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
+export const PlaybackControls = memo(function PlaybackControls({
+  stepIndex,
+  stepCount,
+  isPlaying,
+  actions,
+}) {
   const { colors } = usePalette();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
@@ -60,7 +66,7 @@ export function PlaybackControls({ stepIndex, stepCount, isPlaying, actions }) {
       </View>
     </Dock>
   );
-}
+});
 
 const styles = StyleSheet.create({
   regularControls: { marginTop: -SPACING.sm },
