@@ -17,7 +17,7 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     launchOptions: {
       ...LAUNCH_OPTIONS,
-      // A test's page closes before optimized code repays its compilation.
+      // On a short-lived page, the optimizing compilers use more CPU time than they save.
       args: [...LAUNCH_OPTIONS.args, '--js-flags=--no-turbofan --no-maglev'],
     },
   },

@@ -12,7 +12,7 @@ function getDeviceTimeZone() {
 
 /**
  * Reloads the app after a change of time zone, because Hermes keeps the one at launch. It waits
- * until a tab is showing and no chat has a draft, so that the reload discards nothing.
+ * until a tab is showing and no chat has a draft, because a reload discards sessions and drafts.
  */
 export function TimeZoneReloader() {
   const [launchTimeZone] = useState(getDeviceTimeZone);

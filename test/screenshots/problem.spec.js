@@ -65,6 +65,10 @@ test('the longest problem', async ({ page }) => {
   await openApp(page, { route: `/problem/${LONGEST_PROBLEM.id}` });
   await captureScreen(page, 'problem-longest');
 
+  await page.mouse.move(160, 200);
+  await page.mouse.wheel(0, 3000);
+  await captureScreen(page, 'problem-longest-scrolled');
+
   await tapTokens(page, getAnswers(LONGEST_PROBLEM.id).slice(0, -1));
   await captureScreen(page, 'problem-longest-filling');
 });

@@ -45,7 +45,7 @@ export async function swipeUp(swipeCount = 1, intervalMs = PAGE_ANIMATION_MS) {
 }
 
 /** Drags the deck up by `distance`, releases it at rest, and waits for it to stop. */
-export function dragUpAndRest(distance) {
+export function dragUpWithoutVelocity(distance) {
   fireDrag({ translationY: -distance, velocityY: 0 });
   return advanceTime(PAGE_ANIMATION_MS);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const textSchema = z.string().trim().min(1);
+export const textSchema = z.string().trim().min(1);
 const singleLineSchema = textSchema.regex(/^.+$/, 'Expected a single line');
 
 const testSchema = z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const textSchema = z.string().min(1);
+import { textSchema } from './problemSchema.js';
 
 /** The shape of content/syllabus.json. */
 export const syllabusSchema = z.array(

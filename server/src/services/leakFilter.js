@@ -1,6 +1,6 @@
 import { HINT_LEVELS } from '../config/hintLevels.js';
 import { normalizeCharacters } from '../utils/normalizeCharacters.js';
-import { normalizeLatex } from '../utils/normalizeLatex.js';
+import { normalizeLatex, removeMathParentheses } from '../utils/normalizeLatex.js';
 import { normalizeMarkdown } from '../utils/normalizeMarkdown.js';
 import { tokenizeJava } from '../utils/tokenizeJava.js';
 
@@ -30,8 +30,11 @@ function containsSequence(textTokens, answerTokens) {
  * whitespace, letter case, Unicode operators and quotes, HTML entities, LaTeX and Markdown.
  */
 export function containsAnyAnswer(text, answers) {
-  const textTokens = getNormalizedTokens(text);
-  return answers.some((answer) => containsSequence(textTokens, getNormalizedTokens(answer)));
+  // `\(` is a parenthesis in Markdown and a delimiter in LaTeX, so both forms are checked.
+  const tokenLists = [...new Set([text, removeMathParentheses(text)])].map(getNormalizedTokens);
+  return tokenLists.some((textTokens) =>
+    answers.some((answer) => containsSequence(textTokens, getNormalizedTokens(answer))),
+  );
 }
 
 /** Returns whether `text` contains `answer`, by the rules of `containsAnyAnswer`. */

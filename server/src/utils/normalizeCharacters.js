@@ -4,8 +4,8 @@ import { BOUNDARY_TOKEN } from './tokenizeJava.js';
 
 const ASCII_REPLACEMENTS = [
   [/\p{Default_Ignorable_Code_Point}/gu, ''],
-  // An em dash that joins two words is punctuation. Any other may be a minus sign.
-  [/(?<! )—(?!\s*\d)/g, BOUNDARY_TOKEN],
+  // An unspaced em dash before a code span is punctuation. Any other may be a minus sign.
+  [/(?<! )—(?=`)/g, BOUNDARY_TOKEN],
   [/\p{Dash}/gu, '-'],
   [/[×·⋅∗]/g, '*'],
   [/[÷∕⁄]/g, '/'],

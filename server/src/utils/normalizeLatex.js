@@ -17,10 +17,15 @@ const OPERATOR_COMMAND = new RegExp(
 );
 const FONT_COMMAND = /\\(?:text|math)[a-z]*\{([^{}]*)\}/g;
 
-/** Removes the `$` delimiters and font commands of LaTeX from `text`, and spells its operators as Java's. */
+/** Removes LaTeX's `$` and font commands from `text`, and replaces its operators with Java's. */
 export function normalizeLatex(text) {
   return text
     .replace(OPERATOR_COMMAND, (_match, command) => OPERATOR_BY_COMMAND[command])
     .replace(FONT_COMMAND, '$1')
     .replaceAll('$', '');
+}
+
+/** Removes the inline math delimiters `\(` and `\)` from `text`. */
+export function removeMathParentheses(text) {
+  return text.replace(/\\[()]/g, '');
 }

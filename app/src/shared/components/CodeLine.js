@@ -19,10 +19,11 @@ export const CodeLine = memo(function CodeLine({
   const hangingIndent = HANGING_INDENT_COLUMNS * indentWidth;
   const paddingLeft = SPACING.md + line.indent * indentWidth + hangingIndent;
   // A screen reader stops once on a line of plain code, and not on each of its segments.
-  const isOneElement = line.segments.length > 0 && !line.segments.some(({ blankId }) => blankId);
+  const isAccessibilityGroup =
+    line.segments.length > 0 && !line.segments.some(({ blankId }) => blankId);
 
   return (
-    <View accessible={isOneElement} style={[styles.line, { paddingLeft }]} {...viewProps}>
+    <View accessible={isAccessibilityGroup} style={[styles.line, { paddingLeft }]} {...viewProps}>
       {line.segments.map(({ blankId, spans }, index) => {
         const outdentStyle = index === 0 && { marginLeft: -hangingIndent };
         if (!blankId) return <CodeSpans key={index} spans={spans} style={outdentStyle} />;

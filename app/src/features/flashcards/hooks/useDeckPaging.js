@@ -55,7 +55,7 @@ export function useDeckPaging(sessionStore) {
   );
 
   function handleSnap(index) {
-    // With reduced motion, both the carousel and `snapRestingDrag` report a snap.
+    // With reduced motion, both the carousel and `snapStationaryDrag` report a snap.
     if (sessionStore.getState().status !== 'active') return;
 
     isPagingRef.current = false;
@@ -67,7 +67,7 @@ export function useDeckPaging(sessionStore) {
   }
 
   // The carousel would return a drag that ends at rest to its first page, whatever its distance.
-  function snapRestingDrag({ velocityY }) {
+  function snapStationaryDrag({ velocityY }) {
     'worklet';
     if (Math.abs(velocityY) >= MIN_FLING_VELOCITY) return;
 
@@ -84,7 +84,9 @@ export function useDeckPaging(sessionStore) {
   }
 
   function configurePanGesture(gesture) {
-    gesture.activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]).onEnd(snapRestingDrag);
+    gesture
+      .activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])
+      .onEnd(snapStationaryDrag);
   }
 
   return {

@@ -44,13 +44,13 @@ export function searchEntries(entries, terms) {
     .filter(({ kind, fullText }) => stems.every((stem) => stem === kind || fullText.includes(stem)))
     .map((entry) => ({
       card: entry.card,
-      startsWords: stems.every((stem) => entry.words.includes(` ${stem}`)),
+      isWordPrefixMatch: stems.every((stem) => entry.words.includes(` ${stem}`)),
       rank: getRank(entry, stems),
     }))
     .sort(
       (first, second) =>
         first.rank - second.rank ||
-        second.startsWords - first.startsWords ||
+        second.isWordPrefixMatch - first.isWordPrefixMatch ||
         first.card.title.length - second.card.title.length,
     )
     .map(({ card }) => card);

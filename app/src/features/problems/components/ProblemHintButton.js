@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 
 import { HintButton } from '../../tutor';
-import { getProgress, updateProgress, useProgressStore } from '../stores/progressStore';
+import { getProgress, updateProgress, useIsReviewInProgress } from '../stores/progressStore';
 import { applyAssistance, applyHintReceipt } from '../utils/progress';
-import { isReviewInProgress } from '../utils/round';
 import { getProblemChatRoute } from '../utils/routes';
 
 /** Connects the tutor's hint button to the learner's progress on `problem`. */
 export function ProblemHintButton({ problem, style }) {
-  const isReview = useProgressStore((state) => isReviewInProgress(state.data[problem.id]?.round));
+  const isReview = useIsReviewInProgress(problem.id);
 
   return (
     <HintButton

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { DifficultyTag } from './DifficultyTag';
 import { AppText, Markdown, Tag } from '../../../shared/components';
 import { SPACING } from '../../../shared/styles';
-import { useProgressStore } from '../stores/progressStore';
+import { useIsReviewInProgress, useProgressStore } from '../stores/progressStore';
 import { getStatus } from '../utils/plan';
-import { isReviewInProgress } from '../utils/round';
 
 /** The title, tags, statement and examples of `problem`. */
 export function ProblemStatement({ problem }) {
@@ -33,7 +32,7 @@ export function ProblemStatement({ problem }) {
 
 function StatusTag({ problemId }) {
   const isSolved = useProgressStore((state) => getStatus(state.data, problemId) === 'solved');
-  const isReview = useProgressStore((state) => isReviewInProgress(state.data[problemId]?.round));
+  const isReview = useIsReviewInProgress(problemId);
 
   if (isReview) return <Tag label="Review" icon="repeat" />;
   return isSolved ? <Tag label="Solved" icon="checkmark" /> : null;

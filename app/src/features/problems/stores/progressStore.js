@@ -4,6 +4,7 @@ import { createPersistedStore } from '../../../shared/stores/createPersistedStor
 import { getToday } from '../../../shared/utils/localDate';
 import { createProgress, reconcilePool, startDueReview } from '../utils/progress';
 import { progressSchema } from '../utils/progressSchema';
+import { isReviewInProgress } from '../utils/round';
 import { shuffleTokens } from '../utils/tokenPool';
 
 export const useProgressStore = createPersistedStore({
@@ -32,6 +33,10 @@ export async function resetProgress() {
 
 export function getProgress(problemId) {
   return useProgressStore.getState().data[problemId] ?? createProgress(problemId);
+}
+
+export function useIsReviewInProgress(problemId) {
+  return useProgressStore((state) => isReviewInProgress(state.data[problemId]?.round));
 }
 
 /** Stores `getNextProgress(progress)` as the record of `problemId`. */

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 
 import { pressButton } from '../../../../../../test/support/actions';
 import {
-  dragUpAndRest,
+  dragUpWithoutVelocity,
   layOutDeck,
   pressPagingButton,
   pressTricky,
@@ -64,7 +64,7 @@ describe('the current card', () => {
     ['1 of 5', 250],
     ['2 of 5', 500],
   ])('is %s after a drag of %i dp that ends at rest', async (position, distance) => {
-    await dragUpAndRest(distance);
+    await dragUpWithoutVelocity(distance);
 
     expect(screen.getByText(position)).toBeOnTheScreen();
   });
